@@ -1,0 +1,20 @@
+import type { ContentRule } from './contentRule';
+import { findCoverageGaps, findUnmetTopicTargets } from './coverageRules';
+import { findNearDuplicateStems, findOptionErrors } from './questionRules';
+import { findBrokenReferences, findDuplicateIds, findTagMismatches } from './referenceRules';
+import { findMarkupErrors, findMissingGlyphs, findUrls } from './textRules';
+
+/** Keyed by what a topic satisfies when the rule finds nothing. */
+export const CONTENT_RULES: Record<string, ContentRule> = {
+  'matches the schemas': files => files.schemaErrors,
+  'has unique ids': findDuplicateIds,
+  'has no broken reference': findBrokenReferences,
+  'is tagged within its sections': findTagMismatches,
+  'uses only characters of the bundled font': findMissingGlyphs,
+  'has no URL': findUrls,
+  'has well-formed markup': findMarkupErrors,
+  'has distinct options, each with feedback': findOptionErrors,
+  'has no near-duplicate stems': findNearDuplicateStems,
+  'covers every section, note and practical': findCoverageGaps,
+  'meets the targets for a topic': findUnmetTopicTargets,
+};
