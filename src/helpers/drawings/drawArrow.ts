@@ -1,0 +1,45 @@
+import type { DrawingPartOfKind, Pair, PathShape } from '../../types/drawings';
+import {
+  createPath,
+  formatPoint,
+  measureDistance,
+  moveTowards,
+  parsePoints,
+  traceRoundedLine,
+} from './pathData';
+
+const HALF_WAVELENGTH = 8;
+const WAVE_CONTROL_OFFSET = 7;
+
+function traceWave(start: Pair, end: Pair): string {
+  const curves = Array.from(
+    { length: Math.floor(measureDistance(start, end) / HALF_WAVELENGTH) },
+    (_, index) => {
+      const offset = index % 2 === 0 ? WAVE_CONTROL_OFFSET : -WAVE_CONTROL_OFFSET;
+      const control = moveTowards(start, end, (index + 0.5) * HALF_WAVELENGTH, offset);
+      const node = moveTowards(start, end, (index + 1) * HALF_WAVELENGTH);
+      return `Q${formatPoint(control)} ${formatPoint(node)}`;
+    },
+  );
+  return `M${formatPoint(start)}${curves.join('')}L${formatPoint(end)}`;
+}
+
+/** The head is at the last point. A `wavy` arrow ignores any points between the first and last. */
+export function drawArrow({ points, colour, style }: DrawingPartOfKind<'arrow'>): PathShape[] {
+  const route = parsePoints(points);
+  const [previous, tip] = route.slice(-2);
+  const strokeWidth = style === 'bold' ? 3.4 : 1.8;
+  const headLength = 3 + strokeWidth * 2;
+  const neck = moveTowards(tip, previous, headLength - 1);
+  const shaft =
+    style === 'wavy'
+      ? traceWave(route[0], neck)
+      : traceRoundedLine([...route.slice(0, -1), neck], style === 'curved' ? Infinity : 6);
+  const barbs = [0.55, -0.55].map(ratio =>
+    moveTowards(tip, previous, headLength, headLength * ratio),
+  );
+  return [
+    createPath(shaft, { stroke: colour, strokeWidth }),
+    createPath(`M${[tip, ...barbs].map(formatPoint).join(' ')}Z`, { fill: colour }),
+  ];
+}
