@@ -24,16 +24,19 @@ function traceWave(start: Pair, end: Pair): string {
   return `M${formatPoint(start)}${curves.join('')}L${formatPoint(end)}`;
 }
 
-/** The head is at the last point. A `wavy` arrow ignores any points between the first and last. */
+/** The head is at the last point. A `wavy` arrow has only the last segment. */
 export function drawArrow({ points, colour, style }: DrawingPartOfKind<'arrow'>): PathShape[] {
   const route = parsePoints(points);
   const [previous, tip] = route.slice(-2);
+  if (!previous || !tip) {
+    throw new Error(`points must hold at least two points, but is "${points}"`);
+  }
   const strokeWidth = style === 'bold' ? 3.4 : 1.8;
   const headLength = 3 + strokeWidth * 2;
   const neck = moveTowards(tip, previous, headLength - 1);
   const shaft =
     style === 'wavy'
-      ? traceWave(route[0], neck)
+      ? traceWave(previous, neck)
       : traceRoundedLine([...route.slice(0, -1), neck], style === 'curved' ? Infinity : 6);
   const barbs = [0.55, -0.55].map(ratio =>
     moveTowards(tip, previous, headLength, headLength * ratio),

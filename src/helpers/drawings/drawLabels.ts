@@ -43,10 +43,12 @@ function drawLeaders(labels: DrawingLabel[]): Shape[] {
 
 /** With `replacements`, draws only the labels whose ids it holds, each with its text from there. */
 export function drawLabels(labels: DrawingLabel[], replacements?: Record<string, string>): Shape[] {
-  const visibleLabels = replacements
-    ? labels
-        .filter(({ id }) => id in replacements)
-        .map(label => ({ ...label, text: replacements[label.id], detail: undefined }))
-    : labels;
+  const visibleLabels = labels.flatMap((label): DrawingLabel[] => {
+    if (!replacements) {
+      return [label];
+    }
+    const text = replacements[label.id];
+    return text === undefined ? [] : [{ ...label, text, detail: undefined }];
+  });
   return [...drawLeaders(visibleLabels), ...visibleLabels.flatMap(drawLabelText)];
 }

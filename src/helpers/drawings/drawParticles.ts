@@ -32,9 +32,8 @@ export function drawParticles(part: DrawingPartOfKind<'particles'>): Shape[] {
 }
 
 export function drawBubbles(centres: Pair[]): PathShape[] {
-  const radii = [2.4, 1.6, 2];
   const circles = centres.map((centre, index) =>
-    traceCircles([centre], radii[index % radii.length]),
+    traceCircles([centre], index % 2 === 0 ? 2.3 : 1.6),
   );
   return [createPath(circles.join(''), { fill: 'glass', stroke: 'blue', strokeWidth: 0.8 })];
 }

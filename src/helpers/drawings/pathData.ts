@@ -50,15 +50,15 @@ export function traceRectangle([x, y]: Pair, [width, height]: Pair, radius = 0):
 
 /** A polyline whose corners are rounded by up to `maxRadius`, as far as the segments allow. */
 export function traceRoundedLine(points: Pair[], maxRadius: number): string {
-  const lastIndex = points.length - 1;
   const segments = points.map((point, index) => {
-    if (index === 0 || index === lastIndex) {
-      return `${index === 0 ? 'M' : 'L'}${formatPoint(point)}`;
+    const previous = points[index - 1];
+    const next = points[index + 1];
+    if (!previous || !next) {
+      return `${previous ? 'L' : 'M'}${formatPoint(point)}`;
     }
-    const [entry, exit] = [index - 1, index + 1].map(neighbourIndex => {
-      const neighbour = points[neighbourIndex];
+    const [entry, exit] = [previous, next].map(neighbour => {
       // A segment between two corners is shared by both of their curves.
-      const share = neighbourIndex === 0 || neighbourIndex === lastIndex ? 1 : 0.5;
+      const share = neighbour === points[0] || neighbour === points[points.length - 1] ? 1 : 0.5;
       const radius = Math.min(maxRadius, measureDistance(point, neighbour) * share);
       return formatPoint(moveTowards(point, neighbour, radius));
     });
