@@ -2,28 +2,17 @@ import type { NumberError } from '../../types/numbers';
 import type { Result } from '../../types/result';
 import { normaliseTypedText } from './normaliseTypedText';
 import { parseDecimal } from './parseDecimal';
-import { SUPERSCRIPT_DIGITS } from './scriptDigits';
+import { replaceSuperscripts } from './scriptDigits';
 
 const MAX_LENGTH = 40;
 /** The range of a school calculator. A product of several such values is still finite. */
 const MAX_MAGNITUDE = 1e100;
 const MIN_MAGNITUDE = 1e-99;
 
-const SUPERSCRIPT_RUN = new RegExp(`\\^? ?([⁺⁻${SUPERSCRIPT_DIGITS}]+)`, 'g');
 /** Captures the mantissa and the exponent of `3x10^23` or `3E23`. */
 const STANDARD_FORM = /^([\d.,· ]*?) ?(?:[x×*·⋅✕] ?10 ?(?:\^|\*\*)|e(?![a-z])) ?(.*)$/i;
 const BARE_POWER_OF_TEN = /^10 ?\^/;
 const EXPONENT = /^(?:[+-]? ?\d+|\( ?[+-]? ?\d+ ?\))$/;
-
-function replaceSuperscripts(text: string): string {
-  return text.replace(SUPERSCRIPT_RUN, (_match, run: string) => {
-    const exponent = run
-      .replace(/⁺/g, '+')
-      .replace(/⁻/g, '-')
-      .replace(/[^+-]/g, digit => String(SUPERSCRIPT_DIGITS.indexOf(digit)));
-    return `^${exponent}`;
-  });
-}
 
 function findMantissaError(mantissa: string): NumberError | undefined {
   if (/[x×*✕] ?10$/i.test(mantissa)) {

@@ -1,5 +1,7 @@
-export const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 export const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
+
+const SUPERSCRIPT_RUN = /\^? ?([⁺⁻⁰¹²³⁴-⁹]+)/g;
 
 export function formatSuperscript(integer: number): string {
   return String(integer)
@@ -9,4 +11,15 @@ export function formatSuperscript(integer: number): string {
 
 export function formatSubscript(count: number): string {
   return String(count).replace(/\d/g, digit => SUBSCRIPT_DIGITS.charAt(Number(digit)));
+}
+
+/** Rewrites superscripts in caret notation: `10⁻³` becomes `10^-3`, and `Fe³⁺` becomes `Fe^3+`. */
+export function replaceSuperscripts(text: string): string {
+  return text.replace(SUPERSCRIPT_RUN, (_match, run: string) => {
+    const plainRun = run
+      .replace(/⁺/g, '+')
+      .replace(/⁻/g, '-')
+      .replace(/[^+-]/g, digit => String(SUPERSCRIPT_DIGITS.indexOf(digit)));
+    return `^${plainRun}`;
+  });
 }

@@ -1,0 +1,51 @@
+import type { Formula, FormulaError } from '../../types/chemistry';
+import type { Result } from '../../types/result';
+import { replaceSuperscripts } from '../numbers/scriptDigits';
+import { countAtoms } from './countAtoms';
+import { diagnoseUnknownSymbol } from './diagnoseUnknownSymbol';
+import { MAX_COUNT } from './inputLimits';
+import { readFormulaParts } from './readFormulaParts';
+import { readFormulaSuffix } from './readFormulaSuffix';
+
+const SPACE_OR_NON_ASCII = /[^!-~]/;
+/** The space in `SO4 2-` separates a count from a charge. */
+const SPACE_BEFORE_CHARGE = /([\d₀-₉]) +(?=\d ?[+-])/;
+const SPACE_BETWEEN_DIGITS = /[\d₀-₉] +[\d₀-₉]/;
+
+function readCompactFormula(text: string): Result<Formula, FormulaError> {
+  const suffix = readFormulaSuffix(text);
+  if (!suffix.ok) {
+    return suffix;
+  }
+  const { start, charge, state } = suffix.value;
+  const body = text.slice(0, start);
+  if (body === '') {
+    return { ok: false, error: { kind: 'emptyFormula' } };
+  }
+  if (body === 'e' || body === 'E') {
+    return charge === 0 || charge === -1
+      ? { ok: true, value: { parts: [], atomCounts: {}, charge: -1, state } }
+      : { ok: false, error: { kind: 'invalidCharge' } };
+  }
+  const parts = readFormulaParts(text, start);
+  if (!parts.ok) {
+    return parts.error.kind === 'unknownSymbol'
+      ? { ok: false, error: diagnoseUnknownSymbol(parts.error.symbol, body, text.slice(start)) }
+      : parts;
+  }
+  const atomCounts = countAtoms(parts.value);
+  return Math.max(...Object.values(atomCounts)) > MAX_COUNT
+    ? { ok: false, error: { kind: 'countTooLarge', maxCount: MAX_COUNT } }
+    : { ok: true, value: { parts: parts.value, atomCounts, charge, state } };
+}
+
+/** Reads normalised `text`. A correction mends only the first fault and has no Unicode label. */
+export function readFormula(text: string): Result<Formula, FormulaError> {
+  if (!SPACE_OR_NON_ASCII.test(text)) {
+    return readCompactFormula(text);
+  }
+  const caretText = replaceSuperscripts(text).replace(SPACE_BEFORE_CHARGE, '$1^');
+  return SPACE_BETWEEN_DIGITS.test(caretText)
+    ? { ok: false, error: { kind: 'misplacedNumber' } }
+    : readCompactFormula(caretText.replace(/ /g, ''));
+}
