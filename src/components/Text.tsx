@@ -4,7 +4,7 @@ import type { ColourName } from '../theme/colours';
 import { useTheme } from '../theme/theme';
 import type { TextPresetName } from '../theme/typography';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 /** Titles start large, so they scale less and still fit a word on a narrow screen. */
 const MAX_TITLE_FONT_SCALE = 1.4;
 const TITLE_PRESETS: TextPresetName[] = ['display', 'title', 'subtitle', 'result'];
