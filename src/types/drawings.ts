@@ -26,6 +26,7 @@ const materialColourSchema = v.picklist([
   'carbon',
   'ink',
   'white',
+  'milk',
   'wood',
   'copper',
   'rust',

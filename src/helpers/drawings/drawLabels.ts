@@ -36,19 +36,24 @@ function drawLeaders(labels: DrawingLabel[]): Shape[] {
   const lines = leaders.map(({ at, target }) => `M${formatPoint(at)}L${formatPoint(target)}`);
   const ends = leaders.map(({ target }) => target);
   return [
+    // The wider line underneath keeps a leader visible where it crosses a fill of its own colour.
+    createPath(lines.join(''), { stroke: 'surface', strokeWidth: 1.9 }),
     createPath(traceCircles(ends, 2), { fill: 'text', stroke: 'surface', strokeWidth: 0.8 }),
     createPath(lines.join(''), { stroke: 'text', strokeWidth: 0.9 }),
   ];
 }
 
-/** With `replacements`, draws only the labels whose ids it holds, each with its text from there. */
+/**
+ * With `replacements`, draws only the labels whose ids it holds, each with its text from there and
+ * without its detail or colour, since either could reveal the answer to a question.
+ */
 export function drawLabels(labels: DrawingLabel[], replacements?: Record<string, string>): Shape[] {
   const visibleLabels = labels.flatMap((label): DrawingLabel[] => {
     if (!replacements) {
       return [label];
     }
     const text = replacements[label.id];
-    return text === undefined ? [] : [{ ...label, text, detail: undefined }];
+    return text === undefined ? [] : [{ ...label, text, detail: undefined, colour: undefined }];
   });
   return [...drawLeaders(visibleLabels), ...visibleLabels.flatMap(drawLabelText)];
 }

@@ -35,5 +35,12 @@ export function drawBubbles(centres: Pair[]): PathShape[] {
   const circles = centres.map((centre, index) =>
     traceCircles([centre], index % 2 === 0 ? 2.3 : 1.6),
   );
-  return [createPath(circles.join(''), { fill: 'glass', stroke: 'blue', strokeWidth: 0.8 })];
+  return [
+    createPath(circles.join(''), {
+      fill: 'white',
+      fillOpacity: 0.6,
+      stroke: 'blue',
+      strokeWidth: 0.8,
+    }),
+  ];
 }

@@ -9,6 +9,7 @@ const LIGHT_MATERIALS: Record<MaterialColour, string> = {
   carbon: '#44524F',
   ink: '#10241F',
   white: '#FFFFFF',
+  milk: '#E3E6E1',
   wood: '#E3C08D',
   copper: '#D98A5B',
   rust: '#A8481C',
