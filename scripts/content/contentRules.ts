@@ -1,5 +1,7 @@
 import type { ContentRule } from './contentRule';
 import { findCoverageGaps, findUnmetTopicTargets } from './coverageRules';
+import { findUnbalancedEquations } from './equationRules';
+import { findMarkingErrors } from './markingRules';
 import { findNearDuplicateStems, findOptionErrors } from './questionRules';
 import { findBrokenReferences, findDuplicateIds, findTagMismatches } from './referenceRules';
 import { findMarkupErrors, findMissingGlyphs, findUrls } from './textRules';
@@ -14,6 +16,8 @@ export const CONTENT_RULES: Record<string, ContentRule> = {
   'has no URL': findUrls,
   'has well-formed markup': findMarkupErrors,
   'has distinct options, each with feedback': findOptionErrors,
+  'has only balanced equations': findUnbalancedEquations,
+  'has answers that agree with the marking': findMarkingErrors,
   'has no near-duplicate stems': findNearDuplicateStems,
   'covers every section, note and practical': findCoverageGaps,
   'meets the targets for a topic': findUnmetTopicTargets,
