@@ -44,6 +44,7 @@ export type FormulaError = { corrections?: Correction[] } & (
   | { kind: 'capitalisation' }
   | { kind: 'substanceName' }
   | { kind: 'zeroForLetterO' }
+  | { kind: 'capitalIForSmallL' }
   | { kind: 'zeroCount' }
   | { kind: 'leadingCoefficient' }
   | { kind: 'misplacedNumber' }

@@ -18,6 +18,8 @@ export function describeFormulaError(error: FormulaError): string {
       return 'Use a formula instead of a name.';
     case 'zeroForLetterO':
       return 'Did you mean the letter O, for oxygen, instead of a zero?';
+    case 'capitalIForSmallL':
+      return 'Did you mean a small L instead of a capital i? The two look alike.';
     case 'zeroCount':
       return 'A count in a formula must be a whole number, 1 or more.';
     case 'leadingCoefficient':

@@ -1,7 +1,7 @@
 import type { Equation } from '../../types/chemistry';
 import type { ElementSymbol } from '../../types/elements';
-import { listSpecies } from './listSpecies';
 import { getElement } from './elements';
+import { listSpecies } from './listSpecies';
 
 const DIATOMIC_SYMBOLS: ElementSymbol[] = ['H', 'N', 'O', 'F', 'Cl', 'Br', 'I'];
 
@@ -23,5 +23,5 @@ export function listUnpairedElements(equation: Equation): ElementSymbol[] {
 }
 
 export function describeUnpairedElement(symbol: ElementSymbol): string {
-  return `Remember that ${getElement(symbol).name} is ${symbol}₂: its atoms go round in pairs.`;
+  return `Remember that ${getElement(symbol).name} is ${symbol}₂: each molecule has two atoms.`;
 }

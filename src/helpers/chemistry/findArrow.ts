@@ -4,7 +4,7 @@ import type { Result } from '../../types/result';
 export type Arrow = { start: number; end: number; isReversible: boolean };
 
 /** The first group matches a reversible arrow. */
-const ARROW = /(<[-=]+>|[⇌⇋⇄⇆↔⟷])|-+>|=+>?|[→⟶➔➜➝➞➡⇒⟹]/;
+const ARROW = /(<[-=]+>|[⇌⇋⇄⇆↔⟷])|-+ ?>|=+>?|[→⟶➔➜➝➞➡⇒⟹]/;
 
 export function findArrow(text: string): Result<Arrow, EquationError> {
   const match = ARROW.exec(text);

@@ -84,7 +84,8 @@ function readEquation(text: string, arrow: Arrow): Result<Equation, EquationErro
 
 /** Reads a symbol equation. Numbers before the formulae become its coefficients. */
 export function parseEquation(text: string): Result<Equation, EquationError> {
-  const normalised = normaliseTypedText(text);
+  // A pasted equation may bring the full stop of its sentence.
+  const normalised = normaliseTypedText(text).replace(/\.$/, '');
   if (normalised === '') {
     return { ok: false, error: { kind: 'emptyEquation' } };
   }

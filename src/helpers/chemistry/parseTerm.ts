@@ -9,7 +9,7 @@ import { parseFormula } from './parseFormula';
 const FRACTIONAL_COEFFICIENT = /^\d* ?(?:[./,⁄] ?\d|[¼-¾])/;
 const SUBTRACTED_ELECTRONS = /- *\d* *e[-⁻]?$/;
 /** In an equation, `H2 O2` may be one formula with a stray space or two without their plus. */
-const SPACE_BEFORE_FORMULA = /([^ .·•*([]) +(?=\d*[A-Z])/;
+const SPACE_BEFORE_FORMULA = /([A-Za-z)\]₀-₉⁺⁻+-]\d*) +(?=\d*[A-Z])/;
 
 /** A zero that starts the term, or is in a term of digits alone, is a mistyped O. */
 function countCoefficientDigits(text: string): number {
@@ -62,8 +62,7 @@ export function parseTerm(
     const cause: FormulaError = { kind: 'countTooLarge', maxCount: MAX_COUNT };
     return { ok: false, error: createSpeciesError(text, digits, cause) };
   }
-  const hasAmbiguousSpace = formulaText.includes(' ') && SPACE_BEFORE_FORMULA.test(formulaText);
-  if (hasAmbiguousSpace && !FRACTIONAL_COEFFICIENT.test(text)) {
+  if (SPACE_BEFORE_FORMULA.test(formulaText)) {
     const corrections = prefixCorrections(digits, listSpaceCorrections(formulaText));
     return { ok: false, error: { kind: 'ambiguousSpace', speciesText: text, corrections } };
   }

@@ -2,6 +2,7 @@ import type { Formula, FormulaError } from '../../types/chemistry';
 import type { Result } from '../../types/result';
 import { replaceSuperscripts } from '../numbers/scriptDigits';
 import { countAtoms } from './countAtoms';
+import { createCorrection } from './createCorrection';
 import { diagnoseUnknownSymbol } from './diagnoseUnknownSymbol';
 import { MAX_COUNT } from './inputLimits';
 import { readFormulaParts } from './readFormulaParts';
@@ -11,6 +12,8 @@ const SPACE_OR_NON_ASCII = /[^!-~]/;
 /** The space in `SO4 2-` separates a count from a charge. */
 const SPACE_BEFORE_CHARGE = /([\d₀-₉]) +(?=\d ?[+-])/;
 const SPACE_BETWEEN_DIGITS = /[\d₀-₉] +[\d₀-₉]/;
+/** `HCI` would count as carbon and iodine. `CI4` alone is a real compound of the two. */
+const MISTYPED_SMALL_L = /(?!^CI[4₄]$)([AC])I(?![a-z])/;
 
 function readCompactFormula(text: string): Result<Formula, FormulaError> {
   const suffix = readFormulaSuffix(text);
@@ -26,6 +29,12 @@ function readCompactFormula(text: string): Result<Formula, FormulaError> {
     return charge === 0 || charge === -1
       ? { ok: true, value: { parts: [], atomCounts: {}, charge: -1, state } }
       : { ok: false, error: { kind: 'invalidCharge' } };
+  }
+  if (MISTYPED_SMALL_L.test(body)) {
+    const corrections = [
+      createCorrection(body.replace(MISTYPED_SMALL_L, '$1l') + text.slice(start)),
+    ];
+    return { ok: false, error: { kind: 'capitalIForSmallL', corrections } };
   }
   const parts = readFormulaParts(text, start);
   if (!parts.ok) {

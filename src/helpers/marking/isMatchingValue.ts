@@ -5,6 +5,8 @@ import { isRoundedFrom } from './isRoundedFrom';
 import { roundAsAsked } from './roundAsAsked';
 
 const DEFAULT_TOLERANCE_PCT = 1;
+/** A calculator and a key may cut off a recurring decimal at different digits. */
+const UNROUNDED_TOLERANCE_PCT = 0.001;
 
 /**
  * Whether `value` counts as `target`, both in the unit of `key`: it is within the tolerance, or it
@@ -15,8 +17,12 @@ export function isMatchingValue(key: NumericAnswerKey, value: number, target: nu
     return true;
   }
   const roundedTarget = roundAsAsked(key, target);
+  if (roundedTarget === removeResidue(target)) {
+    return false;
+  }
   return (
     removeResidue(value) === roundedTarget ||
+    isWithinTolerance(value, target, UNROUNDED_TOLERANCE_PCT) ||
     (isRoundedFrom(value, target) && Math.abs(value - target) < Math.abs(roundedTarget - target))
   );
 }

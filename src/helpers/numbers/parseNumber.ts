@@ -65,12 +65,12 @@ function parseMagnitude(text: string): Result<number, NumberError> {
 
 /** Reads a typed decimal or standard-form number. */
 export function parseNumber(text: string): Result<number, NumberError> {
+  if (text.trim().length > MAX_LENGTH) {
+    return { ok: false, error: { kind: 'tooLong', maxLength: MAX_LENGTH } };
+  }
   const normalised = normaliseTypedText(text).replace(/ +/g, ' ');
   if (normalised === '') {
     return { ok: false, error: { kind: 'empty' } };
-  }
-  if (normalised.length > MAX_LENGTH) {
-    return { ok: false, error: { kind: 'tooLong', maxLength: MAX_LENGTH } };
   }
   const magnitude = parseMagnitude(replaceSuperscripts(normalised.replace(/^[+-] ?/, '')));
   const isNegative = normalised.startsWith('-') && magnitude.ok && magnitude.value !== 0;
