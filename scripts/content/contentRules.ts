@@ -2,6 +2,7 @@ import type { ContentRule } from './contentRule';
 import { findCoverageGaps, findUnmetTopicTargets } from './coverageRules';
 import { findUnbalancedEquations } from './equationRules';
 import { findMarkingErrors } from './markingRules';
+import { findFigureErrors } from './figureRules';
 import { findNearDuplicateStems, findOptionErrors } from './questionRules';
 import { findBrokenReferences, findDuplicateIds, findTagMismatches } from './referenceRules';
 import { findMarkupErrors, findMissingGlyphs, findUrls } from './textRules';
@@ -13,6 +14,7 @@ export const CONTENT_RULES: Record<string, ContentRule> = {
   'has no broken reference': findBrokenReferences,
   'is tagged within its sections': findTagMismatches,
   'uses only characters of the bundled font': findMissingGlyphs,
+  'has figures that can be drawn correctly': findFigureErrors,
   'has no URL': findUrls,
   'has well-formed markup': findMarkupErrors,
   'has distinct options, each with feedback': findOptionErrors,

@@ -14,6 +14,7 @@ export type SceneColour =
   | 'primary'
   | 'onAccent'
   | 'onHero'
+  | 'onHeroMuted'
   | 'blue'
   | 'orange'
   | 'green'

@@ -1,10 +1,12 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { MAX_COLUMN_WIDTH, RADII, SCREEN_MARGIN, SPACING } from '../../theme/metrics';
-import { useTheme } from '../../theme/theme';
+import { getSpokenText } from '../../helpers/text/getSpokenText';
+import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import type { Drawing } from '../../types/drawings';
 import type { Figure } from '../../types/figures';
-import { Text } from '../Text';
+import { Card } from '../Card';
+import { RichText } from '../RichText';
+import { useLayout } from '../useLayout';
 import { FigurePicture } from './FigurePicture';
 import { TableFigure } from './TableFigure';
 
@@ -14,14 +16,16 @@ const PADDING = SPACING.md;
 type Props = { figure: Figure; getDrawing: (drawingId: string) => Drawing | undefined };
 
 export const FigureCard = memo(function FigureCard({ figure, getDrawing }: Props): ReactElement {
-  const { colours, isPresenting } = useTheme();
-  const columnWidth = useWindowDimensions().width - SCREEN_MARGIN * 2;
+  const { maxWidth } = useLayout().columnStyle;
+  const windowWidth = useWindowDimensions().width;
+  const columnWidth = Math.min(windowWidth, typeof maxWidth === 'number' ? maxWidth : windowWidth);
   // The estimate is exact for a card that fills the screen's column, so the first frame stays put.
-  const estimatedCardWidth = isPresenting ? columnWidth : Math.min(columnWidth, MAX_COLUMN_WIDTH);
-  const [width, setWidth] = useState(Math.floor(estimatedCardWidth - (PADDING + BORDER_WIDTH) * 2));
+  const [width, setWidth] = useState(
+    Math.floor(columnWidth - (SCREEN_MARGIN + BORDER_WIDTH + PADDING) * 2),
+  );
 
   return (
-    <View style={[styles.card, { backgroundColor: colours.surface, borderColor: colours.border }]}>
+    <Card style={styles.card}>
       <View
         testID="figure-content"
         onLayout={({ nativeEvent: { layout } }) => {
@@ -34,27 +38,26 @@ export const FigureCard = memo(function FigureCard({ figure, getDrawing }: Props
         {figure.kind === 'table' ? (
           <TableFigure figure={figure} width={width} />
         ) : (
-          <View accessible role="img" aria-label={figure.description} style={styles.picture}>
+          <View
+            accessible
+            role="img"
+            aria-label={getSpokenText(figure.description) ?? figure.description}
+            style={styles.picture}
+          >
             <FigurePicture figure={figure} getDrawing={getDrawing} width={width} />
           </View>
         )}
       </View>
       {figure.caption !== undefined && (
-        <Text preset="secondary" colour="textMuted" align="center">
+        <RichText preset="secondary" colour="textMuted" align="center">
           {figure.caption}
-        </Text>
+        </RichText>
       )}
-    </View>
+    </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: {
-    alignSelf: 'stretch',
-    borderWidth: BORDER_WIDTH,
-    borderRadius: RADII.card,
-    padding: PADDING,
-    gap: SPACING.sm,
-  },
+  card: { alignSelf: 'stretch', padding: PADDING },
   picture: { alignItems: 'center', paddingVertical: SPACING.xs },
 });

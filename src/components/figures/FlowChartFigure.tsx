@@ -4,7 +4,7 @@ import { RADII, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import type { FigureOfKind } from '../../types/figures';
 import { Icon } from '../Icon';
-import { Text } from '../Text';
+import { RichText } from '../RichText';
 
 const MAX_WIDTH = 440;
 
@@ -16,13 +16,13 @@ export function FlowChartFigure({ figure }: { figure: FigureOfKind<'flowChart'> 
         <Fragment key={index}>
           {index > 0 && <Icon name="arrow-down" size={20} colour="primary" />}
           <View style={[styles.step, { backgroundColor: colours.surfaceMuted }]}>
-            <Text preset="secondaryLabel" align="center">
+            <RichText preset="secondaryLabel" align="center">
               {title}
-            </Text>
+            </RichText>
             {detail !== undefined && (
-              <Text preset="secondary" colour="textMuted" align="center">
+              <RichText preset="secondary" colour="textMuted" align="center">
                 {detail}
-              </Text>
+              </RichText>
             )}
           </View>
         </Fragment>

@@ -1,15 +1,17 @@
-import type { Label, Layer, Scene } from '../../types/scene';
+import type { Label, Layer, Scene, Shape } from '../../types/scene';
 import { sumValues } from './geometry';
 import { anchorLabel, BOLD_STYLE, createLabel, MUTED_STYLE } from './labels';
 import { mergeLayers, stackScenes, translateLayer } from './layers';
 import { measureLongestWord } from './measureText';
+import { traceBox } from './paths';
 
 const MIN_GAP = 8;
 const MAX_GAP = 24;
 const PREFIX_GAP = 7;
-const CAPTION_GAP = 6;
-const ROW_GAP = 16;
+const CAPTION_GAP = 7;
+const ROW_GAP = 20;
 const MAX_PREFIX_WIDTH = 64;
+const BADGE_WIDTH = 28;
 const PREFIX_STYLE = { ...BOLD_STYLE, fontSize: 15 };
 
 /** One of several pictures in a figure, with its own caption. */
@@ -23,7 +25,7 @@ export type Tile = {
 };
 
 function createPrefix({ prefix = '' }: Tile): Label {
-  return createLabel(prefix, PREFIX_STYLE, MAX_PREFIX_WIDTH);
+  return createLabel(prefix.replace(' ', '\u00a0\u00a0'), PREFIX_STYLE, MAX_PREFIX_WIDTH);
 }
 
 function measurePrefix(tile: Tile): number {
@@ -73,6 +75,17 @@ function getAxisY({ axisY, picture }: Tile): number {
   return axisY ?? picture.height / 2;
 }
 
+/** A one-letter label such as P or S sits on a badge, so that it is not read as an atom. */
+function drawBadge({ label = '', detail }: Tile, { x, y, width, height }: Label): Shape[] {
+  const badge = {
+    x: x + (width - BADGE_WIDTH) / 2,
+    y: y - 2,
+    width: BADGE_WIDTH,
+    height: height + 4,
+  };
+  return /^[A-Z]$/.test(label) && !detail ? [{ path: traceBox(badge, 7), fill: 'border' }] : [];
+}
+
 function layOutRow(tiles: Tile[], maxWidth: number): Scene {
   const spareWidth = Math.max(0, maxWidth - measureRow(tiles, maxWidth)) / tiles.length;
   const cells = tiles.map(tile => {
@@ -102,12 +115,13 @@ function layOutRow(tiles: Tile[], maxWidth: number): Scene {
   for (const { tile, label, detail, width, prefix } of cells) {
     const centreX = x + measurePrefix(tile) + width / 2;
     const origin = { x: centreX - tile.picture.width / 2, y: axisY - getAxisY(tile) };
+    const caption = anchorLabel(label, 'top', { x: centreX, y: labelY });
     const labels = [
       anchorLabel(prefix, 'right', { x: origin.x - PREFIX_GAP, y: axisY }),
-      anchorLabel(label, 'top', { x: centreX, y: labelY }),
+      caption,
       anchorLabel(detail, 'top', { x: centreX, y: detailY }),
     ].filter(({ lines }) => lines.length > 0);
-    layers.push(translateLayer(tile.picture, origin), { shapes: [], labels });
+    layers.push(translateLayer(tile.picture, origin), { shapes: drawBadge(tile, caption), labels });
     x = centreX + width / 2 + gap;
   }
   return {

@@ -59,8 +59,8 @@ function createGrid(positions: number[], traceLine: (position: number) => string
   ];
 }
 
-/** The space that the last number of a horizontal axis needs beyond the plot. */
-export function getRightMargin(axis: Axis): number {
+/** The space that the numbers of a horizontal axis need beyond each end of the plot. */
+export function getEndMargin(axis: Axis): number {
   return Math.max(4, ...listTicks(axis).map(({ label }) => label.width / 2));
 }
 
@@ -72,13 +72,13 @@ export function getPlotHeight(width: number): number {
 /** Lays out the title, numbers and grid, and returns the plot area that is left beside them. */
 export function layOutVerticalAxis(
   axis: Axis,
-  right: number,
+  { minLeft = 0, right }: { minLeft?: number; right: number },
   height: number,
 ): Layer & { plot: Box; toY: Scale } {
   const ticks = listTicks(axis);
   const title = rotateLabel(createLabel(axis.label, MUTED_STYLE, height));
   const tickWidth = Math.max(0, ...ticks.map(({ label }) => label.width + TICK_LABEL_GAP));
-  const x = title.width + 4 + tickWidth;
+  const x = Math.max(title.width + 5 + tickWidth, minLeft);
   const bottom = TOP_MARGIN + height;
   const toY = createScale([axis.min, axis.max], [bottom, TOP_MARGIN]);
   const tickLabels = ticks.map(({ value, label }) =>

@@ -1,6 +1,20 @@
 import { sumValues } from './geometry';
 import { measureLongestWord, measureText } from './measureText';
 
+/** Shares spare width equally. A column stops at its target, which leaves more for the others. */
+function growColumns(widths: number[], targets: number[], totalWidth: number): number[] {
+  const shortfalls = widths.map((width, index) => Math.max(0, (targets[index] ?? 0) - width));
+  let spareWidth = Math.max(0, totalWidth - sumValues(widths));
+  let maxGrowth = 0;
+  [...shortfalls]
+    .sort((first, second) => first - second)
+    .forEach((shortfall, index) => {
+      maxGrowth = Math.min(shortfall, spareWidth / (widths.length - index));
+      spareWidth -= maxGrowth;
+    });
+  return widths.map((width, index) => width + Math.min(shortfalls[index] ?? 0, maxGrowth));
+}
+
 /**
  * Returns column widths that split no word of `rows`, whose first row is the header. They total
  * `width`, or more if the words need it. Spare width goes first to columns whose cells would wrap.
@@ -26,10 +40,7 @@ export function fitTableColumns(
     columns.map(() => width),
   ];
   for (const targets of targetLists) {
-    const shortfalls = widths.map((current, index) => Math.max(0, (targets[index] ?? 0) - current));
-    const spareWidth = Math.max(0, width - sumValues(widths));
-    const share = Math.min(1, spareWidth / (sumValues(shortfalls) || 1));
-    widths = widths.map((current, index) => current + (shortfalls[index] ?? 0) * share);
+    widths = growColumns(widths, targets, width);
   }
   return widths;
 }

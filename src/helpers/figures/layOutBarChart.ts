@@ -1,6 +1,6 @@
 import type { FigureOfKind } from '../../types/figures';
 import type { Label, Scene } from '../../types/scene';
-import { getPlotHeight, getRightMargin, layOutHorizontalAxis, layOutVerticalAxis } from './axes';
+import { getPlotHeight, getEndMargin, layOutHorizontalAxis, layOutVerticalAxis } from './axes';
 import { clampValue } from './geometry';
 import { anchorLabel, BOLD_STYLE, createLabel } from './labels';
 import { mergeLayers } from './layers';
@@ -20,7 +20,7 @@ function clampToAxis(value: number, { valueAxis }: BarChart): number {
 
 /** Returns undefined if a word of a label is wider than its column. */
 function layOutColumns(figure: BarChart, width: number): Scene | undefined {
-  const axis = layOutVerticalAxis(figure.valueAxis, width - 1, getPlotHeight(width));
+  const axis = layOutVerticalAxis(figure.valueAxis, { right: width - 1 }, getPlotHeight(width));
   const { plot, toY } = axis;
   const slotWidth = plot.width / figure.bars.length;
   const labelWidth = slotWidth - 3;
@@ -63,7 +63,7 @@ function layOutRows(figure: BarChart, width: number): Scene {
   const maxLabelWidth = clampValue(longestWord, width * 0.3, width * 0.45);
   const names = figure.bars.map(({ label }) => createLabel(label, BOLD_STYLE, maxLabelWidth));
   const rowHeight = Math.max(ROW_BAR_HEIGHT, ...names.map(name => name.height)) + 10;
-  const margin = getRightMargin(figure.valueAxis);
+  const margin = getEndMargin(figure.valueAxis);
   const x = Math.max(margin, ...names.map(name => name.width + LABEL_GAP));
   const plot = { x, y: 1, width: width - x - margin, height: rowHeight * names.length };
   const axis = layOutHorizontalAxis(figure.valueAxis, plot);

@@ -108,7 +108,7 @@ export function layOutChromatogram(figure: Chromatogram, maxWidth: number): Scen
   );
   const sheet: Layer = {
     shapes: [
-      { path: traceBox(paper, 4), fill: 'surfaceMuted', stroke: 'border' },
+      { path: traceBox(paper, 1), stroke: 'inputBorder' },
       {
         path: traceBox({ ...paper, y: frontY, height: PAPER_HEIGHT + 1 - frontY }),
         fill: 'blue',

@@ -1,12 +1,14 @@
 import type { FigureOfKind, SubstanceColour } from '../../types/figures';
 import type { Scene, Shape } from '../../types/scene';
 import { arrangeTiles } from './arrangeTiles';
+import { getBoundingBox } from './geometry';
 import { cropLayer } from './layers';
-import { traceCircle } from './paths';
+import { traceBox, traceCircle } from './paths';
 
 const MAX_TILE_WIDTH = 76;
 const TILE_GAP = 8;
 const PICTURE_HEIGHT = 76;
+const BACKDROP = { x: -25, y: -7, width: 50, height: PICTURE_HEIGHT + 14 };
 
 // Every path is centred on x = 0.
 const FLAME_PATH =
@@ -46,14 +48,15 @@ function drawSample(shape: ColourKey['shape'], substance: SubstanceColour): Shap
       ];
     case 'precipitate':
       return [
-        { path: LIQUID_PATH, fill: 'inputBorder', opacity: 0.3 },
+        // A white precipitate is only visible against a dark background.
+        { path: traceBox(BACKDROP, 12), fill: { substance: 'black' }, opacity: 0.85 },
+        { path: LIQUID_PATH, fill: 'onHero', opacity: 0.14 },
         {
           path: SEDIMENT_PATH + SPECKS.map(speck => traceCircle(speck, 2)).join(''),
           fill,
-          stroke: 'inputBorder',
-          strokeWidth: 0.6,
+          stroke: substance === 'black' ? 'onHeroMuted' : undefined,
         },
-        tube,
+        { ...tube, stroke: 'onHeroMuted' },
       ];
   }
 }
@@ -61,7 +64,8 @@ function drawSample(shape: ColourKey['shape'], substance: SubstanceColour): Shap
 export function layOutColourKey({ shape, items }: ColourKey, width: number): Scene {
   const columnCount = items.length <= 4 ? items.length : 3;
   const tileWidth = Math.min(Math.floor(width / columnCount) - TILE_GAP * 2, MAX_TILE_WIDTH);
-  const bounds = { x: -tileWidth / 2, y: 0, width: tileWidth, height: PICTURE_HEIGHT };
+  const cell = { x: -tileWidth / 2, y: 0, width: tileWidth, height: PICTURE_HEIGHT };
+  const bounds = shape === 'precipitate' ? getBoundingBox([cell, BACKDROP]) : cell;
   const tiles = items.map(({ label, colour }) => ({
     picture: cropLayer({ shapes: drawSample(shape, colour), labels: [] }, bounds),
     label,

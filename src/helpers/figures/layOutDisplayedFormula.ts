@@ -1,205 +1,35 @@
 import type { FigureOfKind } from '../../types/figures';
-import type { Box, Label, Layer, Point, Scene, SceneColour } from '../../types/scene';
-import { arrangeTiles, measureRow, type Tile } from './arrangeTiles';
-import { getBoundingBox, listIndexes } from './geometry';
-import { anchorLabel, BOLD_STYLE, createLabel } from './labels';
-import { cropLayer, mergeLayers } from './layers';
-import { measureText } from './measureText';
-import {
-  CHAIN_CELL,
-  findAtom,
-  parseStructure,
-  type GridPosition,
-  type Structure,
-  type StructureAtom,
-  type StructureBond,
-} from './parseStructure';
-import { traceBox, traceHorizontal, traceVertical } from './paths';
+import type { Scene } from '../../types/scene';
+import { arrangeTiles } from './arrangeTiles';
+import { createStructureTile } from './createStructureTile';
+import type { StructureSize } from './structureMetrics';
 
-type Size = { fontSize: number; bondLength: number };
-
-const SMALLEST_SIZE: Size = { fontSize: 12, bondLength: 7 };
-/** Tried in order until every structure fits on a row of its own. */
-const SIZES: Size[] = [
-  { fontSize: 15, bondLength: 12 },
-  { fontSize: 14, bondLength: 10 },
+const LARGEST_SIZE: StructureSize = { fontSize: 15, bondLength: 12 };
+const SMALLER_SIZES: StructureSize[] = [
+  { fontSize: 14, bondLength: 9 },
   { fontSize: 13, bondLength: 8 },
+  { fontSize: 12, bondLength: 6 },
 ];
-const BOND_GAP = 2;
-const BOND_LINE_SPACING = 4;
-const CHAIN_BOX_WIDTH = 22;
-const BRACKET_GAP = 9;
-const OPEN_BOND_LENGTH = 18;
+/** The height ratio below which a smaller size has saved whole rows, not only its own reduction. */
+const ROW_SAVING_RATIO = 0.6;
 
-type StructureData = FigureOfKind<'displayedFormula'>['structures'][number];
-/** The distances from an atom's grid position to the edges of its text. */
-type Extent = { left: number; right: number };
-
-function getAtomColour(text: string): SceneColour {
-  if (/Cl|Br|^[FI]$/.test(text)) {
-    return 'green';
-  }
-  if (text.includes('O')) {
-    return 'pink';
-  }
-  return /N(?![a-z])/.test(text) ? 'blue' : 'text';
-}
-
-/** A group is centred on its bonding atom: the first, or the last if it is written backwards (HO). */
-function measureAtom(atom: StructureAtom | undefined, fontSize: number): Extent {
-  if (!atom || atom.text === CHAIN_CELL) {
-    const halfWidth = atom ? CHAIN_BOX_WIDTH / 2 : 0;
-    return { left: halfWidth, right: halfWidth };
-  }
-  const font = { fontSize, isBold: true };
-  const symbols = atom.text.match(/[A-Z][a-z]?/g) ?? [atom.text];
-  const isReversed = symbols[0] === 'H';
-  const near = measureText(symbols[isReversed ? symbols.length - 1 : 0] ?? '', font) / 2;
-  const far = measureText(atom.text, font) - near;
-  return isReversed ? { left: far, right: near } : { left: near, right: far };
-}
-
-function listColumnPositions(
-  { atoms, bonds }: Structure,
-  { fontSize, bondLength }: Size,
-): number[] {
-  const lastColumn = Math.max(
-    0,
-    ...[...atoms, ...bonds.map(({ end }) => end)].map(({ column }) => column),
-  );
-  const positions = [0];
-  for (const column of listIndexes(lastColumn)) {
-    const distances = atoms
-      .filter(atom => atom.column === column)
-      .map(atom => {
-        const next = findAtom(atoms, { row: atom.row, column: column + 1 });
-        const isBonded = bonds.some(
-          ({ start, end }) =>
-            start.row === atom.row && end.row === atom.row && start.column === column,
-        );
-        const gap = BOND_GAP * 2 + (isBonded ? bondLength : 2);
-        return measureAtom(atom, fontSize).right + gap + measureAtom(next, fontSize).left;
-      });
-    const minDistance = fontSize * 0.8 + BOND_GAP * 2 + bondLength;
-    positions.push((positions[column] ?? 0) + Math.max(minDistance, ...distances));
-  }
-  return positions;
-}
-
-function drawRepeatBrackets({ x, y, width, height }: Box): Layer {
-  const [top, bottom] = [y - 2, y + height + 2];
-  const traceBracket = (edgeX: number, arm: number): string =>
-    `M${edgeX + arm} ${top}Q${edgeX} ${top + 2} ${edgeX} ${top + 10}` +
-    `V${bottom - 10}Q${edgeX} ${bottom - 2} ${edgeX + arm} ${bottom}`;
-  const right = x + width + BRACKET_GAP;
-  const subscript = createLabel('n', { ...BOLD_STYLE, fontSize: 13 });
-  return {
-    shapes: [
-      {
-        path: traceBracket(x - BRACKET_GAP, 6) + traceBracket(right, -6),
-        stroke: 'text',
-        strokeWidth: 1.5,
-      },
-    ],
-    labels: [anchorLabel(subscript, 'left', { x: right + 2, y: bottom - 1 })],
-  };
-}
-
-/** The row with the most horizontal bonds, which lines up with `+` and `→`. */
-function findChainRow({ bonds }: Structure): number {
-  const rows = bonds
-    .filter(({ start, end }) => start.row === end.row)
-    .map(({ start }) => start.row);
-  const countBonds = (row: number): number => rows.filter(other => other === row).length;
-  return [...rows].sort((first, second) => countBonds(second) - countBonds(first))[0] ?? 0;
-}
-
-function createStructureTile(
-  { rows, isRepeatUnit, prefix, label }: StructureData,
-  size: Size,
-): Tile {
-  const structure = parseStructure(rows);
-  const { atoms, bonds } = structure;
-  const columnPositions = listColumnPositions(structure, size);
-  const halfAtomHeight = size.fontSize * 0.4 + BOND_GAP + 1;
-  const rowPitch = halfAtomHeight * 2 + size.bondLength;
-  const toPoint = ({ row, column }: GridPosition): Point => ({
-    x: columnPositions[column] ?? 0,
-    y: row * rowPitch,
-  });
-  const getAtomBox = (atom: StructureAtom): Box => {
-    const { left, right } = measureAtom(atom, size.fontSize);
-    const { x, y } = toPoint(atom);
-    return { x: x - left, y: y - size.fontSize / 2, width: left + right, height: size.fontSize };
-  };
-  const body = getBoundingBox(atoms.map(getAtomBox));
-
-  /** A bond to an empty position extends past the atoms, and so through any brackets. */
-  const getBondBox = ({ start, end }: StructureBond): Box => {
-    const [from, to] = [toPoint(start), toPoint(end)];
-    if (start.row !== end.row) {
-      return { x: from.x, y: from.y + halfAtomHeight, width: 0, height: size.bondLength };
-    }
-    const [first, second] = [findAtom(atoms, start), findAtom(atoms, end)];
-    const left =
-      first || !isRepeatUnit
-        ? from.x + measureAtom(first, size.fontSize).right + BOND_GAP
-        : body.x - OPEN_BOND_LENGTH;
-    const right =
-      second || !isRepeatUnit
-        ? to.x - measureAtom(second, size.fontSize).left - BOND_GAP
-        : body.x + body.width + OPEN_BOND_LENGTH;
-    return { x: left, y: from.y, width: right - left, height: 0 };
-  };
-  const bondPaths = bonds.flatMap(bond => {
-    const { x, y, width, height } = getBondBox(bond);
-    return listIndexes(bond.order).map(index => {
-      const shift = (index - (bond.order - 1) / 2) * BOND_LINE_SPACING;
-      return height === 0
-        ? traceHorizontal(y + shift, x, x + width)
-        : traceVertical(x + shift, y, y + height);
-    });
-  });
-  const chainPaths = atoms
-    .filter(({ text }) => text === CHAIN_CELL)
-    .map(atom => traceBox(getAtomBox(atom), 2));
-  const labels: Label[] = atoms
-    .filter(({ text }) => text !== CHAIN_CELL)
-    .map(atom => {
-      const style = { fontSize: size.fontSize, isBold: true, colour: getAtomColour(atom.text) };
-      const { x, width } = getAtomBox(atom);
-      return anchorLabel(createLabel(atom.text, style), 'centre', {
-        x: x + width / 2,
-        y: toPoint(atom).y,
-      });
-    });
-  const layer = mergeLayers([
-    {
-      shapes: [
-        { path: chainPaths.join(''), fill: 'surfaceMuted', stroke: 'textMuted', strokeWidth: 1.5 },
-        { path: bondPaths.join(''), stroke: 'textMuted', strokeWidth: 1.5 },
-      ],
-      labels,
-    },
-    ...(isRepeatUnit ? [drawRepeatBrackets(body)] : []),
-  ]);
-  const bounds = getBoundingBox([body, ...layer.labels, ...bonds.map(getBondBox)]);
-  const axisY = findChainRow(structure) * rowPitch - bounds.y;
-  return { picture: cropLayer(layer, bounds), axisY, prefix, label };
-}
-
+/** Uses the largest size that fits `width`, or the next one if that needs far fewer rows. */
 export function layOutDisplayedFormula(
   { structures }: FigureOfKind<'displayedFormula'>,
   width: number,
 ): Scene {
-  for (const size of SIZES) {
-    const tiles = structures.map(structure => createStructureTile(structure, size));
-    if (tiles.every(tile => measureRow([tile], width) <= width)) {
-      return arrangeTiles(tiles, width);
+  const layOutAt = (size: StructureSize): Scene =>
+    arrangeTiles(
+      structures.map(structure => createStructureTile(structure, size)),
+      width,
+    );
+  let scene = layOutAt(LARGEST_SIZE);
+  for (const size of SMALLER_SIZES) {
+    const smallerScene = layOutAt(size);
+    if (Math.round(scene.width) <= width && smallerScene.height > scene.height * ROW_SAVING_RATIO) {
+      break;
     }
+    scene = smallerScene;
   }
-  return arrangeTiles(
-    structures.map(structure => createStructureTile(structure, SMALLEST_SIZE)),
-    width,
-  );
+  return scene;
 }

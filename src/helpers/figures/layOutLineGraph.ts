@@ -1,6 +1,6 @@
 import type { FigureOfKind } from '../../types/figures';
 import type { Label, Point, Scene, SceneColour, Shape } from '../../types/scene';
-import { getPlotHeight, getRightMargin, layOutHorizontalAxis, layOutVerticalAxis } from './axes';
+import { getPlotHeight, getEndMargin, layOutHorizontalAxis, layOutVerticalAxis } from './axes';
 import { sampleMonotoneCurve, samplePolyline } from './curves';
 import { findSeriesLabelPosition } from './findSeriesLabelPosition';
 import { offsetPoint } from './geometry';
@@ -18,15 +18,22 @@ type Series = FigureOfKind<'lineGraph'>['series'][number];
 type SeriesStroke = Omit<Shape, 'path'> & { stroke: SceneColour };
 type PlottedSeries = Series & { pen: SeriesStroke; path: string; samples: Point[] };
 
+function isLine({ style }: Series): boolean {
+  return style === 'curve' || style === 'line';
+}
+
 /** Lines and crosses are counted separately, so that a line of best fit has its points' colour. */
-function getSeriesStroke(series: Series, earlierSeries: Series[]): SeriesStroke {
+function getSeriesStroke(series: Series, allSeries: Series[]): SeriesStroke {
   if (series.style === 'guide') {
     return { stroke: 'text', strokeWidth: 1.25, dash: [4, 4] };
   }
   const isPoints = series.style === 'points';
-  const index = earlierSeries.filter(
-    ({ style }) => style !== 'guide' && (style === 'points') === isPoints,
-  ).length;
+  if (isPoints && series.label === undefined && allSeries.some(isLine)) {
+    return { stroke: 'text', strokeWidth: 1.75 };
+  }
+  const index = allSeries
+    .filter(isPoints ? ({ style }) => style === 'points' : isLine)
+    .indexOf(series);
   const isDashed = !isPoints && series.label !== undefined;
   return {
     stroke: getSeriesColour(index),
@@ -56,8 +63,8 @@ function createLegendEntry({ style, pen }: PlottedSeries, text: string): LegendE
   return { text, sample: { ...pen, path, width: SAMPLE_WIDTH } };
 }
 
-/** Labels every series directly, or lists them all in the legend if one label has no room. */
-function addSeriesLabels(allSeries: PlottedSeries[], placement: Placement): void {
+/** Labels every series directly and returns true, or lists them all in the legend instead. */
+function addSeriesLabels(allSeries: PlottedSeries[], placement: Placement): boolean {
   const labels: Label[] = [];
   const entries: LegendEntry[] = [];
   for (const series of allSeries) {
@@ -69,7 +76,9 @@ function addSeriesLabels(allSeries: PlottedSeries[], placement: Placement): void
       { fontSize: series.label.length <= 2 ? 14 : 12, isBold: true, colour: series.pen.stroke },
       series.samples,
       allSeries
-        .filter(other => other !== series && other.pen.stroke !== series.pen.stroke)
+        .filter(
+          other => other !== series && (other.style !== 'points' || other.label !== undefined),
+        )
         .flatMap(other => other.samples),
       { ...placement, labels: [...placement.labels, ...labels] },
     );
@@ -81,21 +90,23 @@ function addSeriesLabels(allSeries: PlottedSeries[], placement: Placement): void
   } else {
     placement.legendEntries.unshift(...entries);
   }
+  return labels.length === entries.length;
 }
 
 export function layOutLineGraph(figure: FigureOfKind<'lineGraph'>, width: number): Scene {
-  const right = width - getRightMargin(figure.xAxis);
-  const yAxis = layOutVerticalAxis(figure.yAxis, right, getPlotHeight(width));
+  const margin = getEndMargin(figure.xAxis);
+  const span = { minLeft: margin, right: width - margin };
+  const yAxis = layOutVerticalAxis(figure.yAxis, span, getPlotHeight(width));
   const { plot } = yAxis;
   const xAxis = layOutHorizontalAxis(figure.xAxis, plot);
   const toPoint = (x: number, y: number): Point => ({ x: xAxis.toX(x), y: yAxis.toY(y) });
-  const allSeries = figure.series.map((series, index) => ({
+  const allSeries = figure.series.map(series => ({
     ...series,
     ...traceSeries(
       series.style,
       series.points.map(([x, y]) => toPoint(x, y)),
     ),
-    pen: getSeriesStroke(series, figure.series.slice(0, index)),
+    pen: getSeriesStroke(series, figure.series),
   }));
 
   const placement: Placement = {
@@ -107,13 +118,21 @@ export function layOutLineGraph(figure: FigureOfKind<'lineGraph'>, width: number
   for (const { x, y, text } of figure.annotations ?? []) {
     addLabelNear(text, BOLD_STYLE, toPoint(x, y), placement);
   }
-  addSeriesLabels(allSeries, placement);
+  const isDirectlyLabelled = addSeriesLabels(allSeries, placement);
+  // Text calls a guide "the dashed line", so other lines are solid unless a legend needs dashes.
+  const areLinesSolid = isDirectlyLabelled && allSeries.some(({ style }) => style === 'guide');
 
   const gridMask: Shape = {
     path: placement.labels.map(label => traceBox(label)).join(''),
     fill: 'surface',
   };
-  const shapes = [gridMask, ...allSeries.map(({ pen, path }) => ({ ...pen, path }))];
+  const shapes = [
+    gridMask,
+    ...allSeries
+      .filter(isLine)
+      .map(({ pen, path }) => ({ ...pen, path, dash: areLinesSolid ? undefined : pen.dash })),
+    ...allSeries.filter(series => !isLine(series)).map(({ pen, path }) => ({ ...pen, path })),
+  ];
   const graph = mergeLayers([yAxis, xAxis, { shapes, labels: placement.labels }]);
   return stackScenes(
     [{ ...graph, width, height: xAxis.bottom }, layOutLegend(placement.legendEntries, width)],

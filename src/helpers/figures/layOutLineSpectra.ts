@@ -1,6 +1,6 @@
 import type { Axis, FigureOfKind, SubstanceColour } from '../../types/figures';
 import type { Layer, Scene } from '../../types/scene';
-import { getRightMargin, layOutHorizontalAxis } from './axes';
+import { getEndMargin, layOutHorizontalAxis } from './axes';
 import { anchorLabel, BOLD_STYLE, createLabel } from './labels';
 import { mergeLayers } from './layers';
 import { traceBox, traceVertical } from './paths';
@@ -26,7 +26,7 @@ function getSpectralColour(wavelengthNm: number): SubstanceColour {
 /** The spectra share one axis, so that matching lines are directly above each other. */
 export function layOutLineSpectra({ spectra }: FigureOfKind<'lineSpectra'>, width: number): Scene {
   const names = spectra.map(({ label }) => createLabel(label, BOLD_STYLE, width * 0.32));
-  const margin = getRightMargin(WAVELENGTH_AXIS);
+  const margin = getEndMargin(WAVELENGTH_AXIS);
   const x = Math.max(margin, ...names.map(name => name.width + LABEL_GAP));
   const rowHeight = Math.max(BAND_HEIGHT, ...names.map(name => name.height)) + ROW_GAP;
   const plot = { x, y: 0, width: width - x - margin, height: rowHeight * spectra.length + 2 };

@@ -7,7 +7,7 @@ import { getSeriesColour, layOutLegend } from './layOutLegend';
 import { formatPoint, traceBox, traceCircle } from './paths';
 
 const RADIUS = 76;
-const LABEL_RADIUS = 50;
+const LABEL_RADIUS = 53;
 const CENTRE = { x: RADIUS, y: RADIUS };
 const SWATCH_SIZE = 12;
 const TOP_ANGLE = -90;
@@ -35,7 +35,7 @@ export function layOutPieChart({ slices }: FigureOfKind<'pieChart'>, width: numb
       offsetPoint(CENTRE, startAngle + sweepAngle / 2, LABEL_RADIUS),
     );
     const arcLength = (sweepAngle * Math.PI * LABEL_RADIUS) / 180;
-    const isLabelFitting = label.width + 6 <= Math.min(arcLength, LABEL_RADIUS);
+    const isLabelFitting = label.width + 3 <= Math.min(arcLength, LABEL_RADIUS);
     return {
       shapes: [
         {

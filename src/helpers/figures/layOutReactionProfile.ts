@@ -1,9 +1,10 @@
 import type { Axis, FigureOfKind } from '../../types/figures';
-import type { Box, Point, Scene, Shape } from '../../types/scene';
+import type { Point, Scene, Shape } from '../../types/scene';
+import { addArrowLabel } from './addArrowLabel';
 import { getPlotHeight, layOutHorizontalAxis, layOutVerticalAxis } from './axes';
-import { sampleMonotoneCurve, samplePolyline } from './curves';
-import { addArrowLabel, PROFILE_X, positionArrows, type LevelHeights } from './energyArrows';
-import { clampValue } from './geometry';
+import { samplePolyline } from './curves';
+import { PROFILE_X, positionArrows, type LevelHeights } from './energyArrows';
+import { clampValue, listIndexes, type Scale } from './geometry';
 import { addFootnote, findNearestPosition, listWrappings, type Placement } from './labelPlacement';
 import { BOLD_STYLE } from './labels';
 import { mergeLayers, stackScenes } from './layers';
@@ -12,6 +13,9 @@ import { traceBox, tracePolyline, traceVerticalArrow } from './paths';
 
 const PROGRESS_AXIS: Axis = { label: 'Progress of reaction', min: 0, max: 1 };
 const EXTRA_PLOT_HEIGHT = 16;
+const HUMP_SAMPLE_COUNT = 30;
+/** Above 1, this rounds the top of the hump enough to hold an arrowhead. */
+const HUMP_ROUNDNESS = 1.15;
 
 type Profile = FigureOfKind<'reactionProfile'>;
 
@@ -29,23 +33,28 @@ function createSketchAxis(figure: Profile): Axis {
   return { label: 'Energy', min: lowest - range * 0.3, max: highest + range * 0.06 };
 }
 
-function sampleProfile(plot: Box, heights: LevelHeights, peakY: number): Point[] {
-  const knots: [number, number][] = [
-    [0, heights.reactants],
-    [PROFILE_X.reactantsEnd, heights.reactants],
-    [PROFILE_X.peak, peakY],
-    [PROFILE_X.productsStart, heights.products],
-    [1, heights.products],
+function sampleProfile(toX: Scale, heights: LevelHeights, peakY: number): Point[] {
+  const sampleSide = (levelY: number, footProgress: number, endProgress: number): Point[] => [
+    ...listIndexes(HUMP_SAMPLE_COUNT + 1).map(index => {
+      const fraction = index / HUMP_SAMPLE_COUNT;
+      const drop = (1 - Math.cos(Math.PI * fraction ** HUMP_ROUNDNESS)) / 2;
+      return {
+        x: toX(PROFILE_X.peak + (footProgress - PROFILE_X.peak) * fraction),
+        y: peakY + (levelY - peakY) * drop,
+      };
+    }),
+    { x: toX(endProgress), y: levelY },
   ];
-  return sampleMonotoneCurve(
-    knots.map(([fraction, y]) => ({ x: plot.x + fraction * plot.width, y })),
-  );
+  return [
+    ...sampleSide(heights.reactants, PROFILE_X.reactantsEnd, 0).reverse(),
+    ...sampleSide(heights.products, PROFILE_X.productsStart, 1),
+  ];
 }
 
 /** Puts the label directly below its level, or above it if that is taken. */
 function addLevelLabel(text: string, level: Point, placement: Placement): void {
   const { bounds } = placement;
-  for (const maxDistance of [0, 12]) {
+  for (const maxDistance of [0, 16]) {
     for (const side of [1, -1]) {
       for (const wrapping of listWrappings(text, BOLD_STYLE)) {
         const inset = wrapping.width / 2 + 1;
@@ -67,7 +76,11 @@ function addLevelLabel(text: string, level: Point, placement: Placement): void {
 /** The catalysed pathway is dashed and unnamed, because a question may ask what it shows. */
 export function layOutReactionProfile(figure: Profile, width: number): Scene {
   const axis = figure.energyAxis ?? createSketchAxis(figure);
-  const yAxis = layOutVerticalAxis(axis, width - 2, getPlotHeight(width) + EXTRA_PLOT_HEIGHT);
+  const yAxis = layOutVerticalAxis(
+    axis,
+    { right: width - 2 },
+    getPlotHeight(width) + EXTRA_PLOT_HEIGHT,
+  );
   const { plot, toY } = yAxis;
   const xAxis = layOutHorizontalAxis(PROGRESS_AXIS, plot);
   const heights: LevelHeights = {
@@ -77,19 +90,17 @@ export function layOutReactionProfile(figure: Profile, width: number): Scene {
     peak: toY(figure.peakEnergy),
     catalysedPeak: toY(figure.catalysedPeakEnergy ?? figure.peakEnergy),
   };
-  const curve = sampleProfile(plot, heights, heights.peak);
+  const curve = sampleProfile(xAxis.toX, heights, heights.peak);
   const catalysedCurve =
     figure.catalysedPeakEnergy === undefined
       ? []
-      : sampleProfile(plot, heights, heights.catalysedPeak);
+      : sampleProfile(xAxis.toX, heights, heights.catalysedPeak);
   const { arrows, guides } = positionArrows(figure.arrows, heights, xAxis.toX);
 
   const placement: Placement = {
     bounds: { x: plot.x + 3, y: 0, width: width - plot.x - 3, height: plot.y + plot.height - 2 },
     obstacles: [
-      ...curve,
-      ...catalysedCurve,
-      ...guides.flatMap(samplePolyline),
+      ...[curve, catalysedCurve, ...guides].flatMap(samplePolyline),
       ...arrows.flatMap(({ start, end }) => [
         ...samplePolyline([start, end]),
         ...[-4, 4].map(x => ({ x: end.x + x, y: end.y + Math.sign(start.y - end.y) * 6 })),

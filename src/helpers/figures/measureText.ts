@@ -1,3 +1,5 @@
+import { preventAwkwardBreaks } from '../text/preventAwkwardBreaks';
+
 /** Upper bounds of the semi-bold glyph advances, in em, with the characters that have them. */
 const ADVANCE_GROUPS: [number, string][] = [
   [0.3, ' \u00a0ijl‘’'],
@@ -29,16 +31,23 @@ export function measureText(text: string, { fontSize, isBold }: Font): number {
   return widthEm * fontSize * (isBold ? 1 : REGULAR_WIDTH_RATIO);
 }
 
+/** A number and its unit count as one word. Word joiners are dropped, since only spaces break. */
+function splitIntoWords(text: string): string[] {
+  return preventAwkwardBreaks(text)
+    .replace(/\u2060/g, '')
+    .split(/[ \n]+/);
+}
+
 /** The narrowest width at which `text` wraps without splitting a word. */
 export function measureLongestWord(text: string, font: Font): number {
-  return Math.max(...text.split(' ').map(word => measureText(word, font)));
+  return Math.max(...splitIntoWords(text).map(word => measureText(word, font)));
 }
 
 /** Breaks `text` at spaces, and inside a word only if that word alone exceeds `maxWidth`. */
 export function wrapText(text: string, font: Font, maxWidth: number): string[] {
   const lines: string[] = [];
   let line = '';
-  for (const word of text.split(/[ \n]+/)) {
+  for (const word of splitIntoWords(text)) {
     if (line !== '' && measureText(`${line} ${word}`, font) <= maxWidth) {
       line += ` ${word}`;
       continue;
