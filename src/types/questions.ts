@@ -88,4 +88,9 @@ export type WrittenQuestion = v.InferOutput<typeof writtenQuestionSchema>;
 export type QuestionSummary = Pick<
   Question,
   'id' | 'topicId' | 'specRef' | 'tier' | 'course' | 'noteId' | 'practicalId' | 'difficulty'
->;
+> & { isTemplate?: boolean };
+
+/** Turns a seed into a numeric question. Its id must change whenever its output does. */
+export type QuestionTemplate = QuestionSummary & {
+  createQuestion(seed: number): NumericQuestion;
+};

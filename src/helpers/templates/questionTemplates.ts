@@ -1,0 +1,3 @@
+import type { QuestionTemplate } from '../../types/questions';
+
+export const QUESTION_TEMPLATES: QuestionTemplate[] = [];

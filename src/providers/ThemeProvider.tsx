@@ -1,0 +1,34 @@
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StatusBar, useColorScheme } from 'react-native';
+import { createTheme, ThemeContext } from '../theme/theme';
+import { useAppSelector } from './StoreProvider';
+
+function useIsMotionReduced(): boolean {
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsMotionReduced,
+    );
+    return () => subscription.remove();
+  }, []);
+  return isMotionReduced;
+}
+
+/** Follows the system's appearance and the learner's presentation mode. */
+export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const isDark = useColorScheme() === 'dark';
+  const isPresenting = useAppSelector(state => state.settings.presentationMode);
+  const isMotionReduced = useIsMotionReduced();
+  const theme = useMemo(
+    () => createTheme({ isDark, isPresenting, isMotionReduced }),
+    [isDark, isPresenting, isMotionReduced],
+  );
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,60 @@
+import * as v from 'valibot';
+import { LEARNER_DATA_SCHEMAS, type SliceName } from '../../types/learnerData';
+
+// A slice is stored as a header row under the slice's name, and rows `<slice>/<field>/<index>` that
+// hold the JSON of each top-level field. docs/stored-data.md describes the format.
+
+export const STORED_FORMAT_VERSION = 1;
+
+/** A UTF-16 code unit takes at most 3 bytes of UTF-8, so a row stays under 1 MB. */
+const MAX_ROW_LENGTH = 300_000;
+
+const headerSchema = v.object({
+  version: v.literal(STORED_FORMAT_VERSION),
+  rowCounts: v.record(
+    v.string(),
+    v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(10_000)),
+  ),
+});
+
+export type SliceState = Record<string, unknown>;
+export type RowCounts = Record<string, number>;
+
+export function listFieldKeys(name: SliceName, field: string, rowCount: number): string[] {
+  return Array.from({ length: rowCount }, (_, index) => `${name}/${field}/${index}`);
+}
+
+export function encodeHeader(rowCounts: RowCounts): string {
+  return JSON.stringify({ version: STORED_FORMAT_VERSION, rowCounts });
+}
+
+/** Splits the JSON of `value` into rows, never inside a surrogate pair, which SQLite cannot store. */
+export function encodeField(value: unknown): string[] {
+  const json = JSON.stringify(value);
+  const rows: string[] = [];
+  for (let start = 0; start < json.length;) {
+    const limit = start + MAX_ROW_LENGTH;
+    const end = (json.codePointAt(limit - 1) ?? 0) > 0xffff ? limit - 1 : limit;
+    rows.push(json.slice(start, end));
+    start = end;
+  }
+  return rows;
+}
+
+/** Throws when the rows are damaged, have the wrong shape or come from a newer format version. */
+export function decodeSlice(
+  name: SliceName,
+  rows: Map<string, string>,
+): { state: SliceState; rowCounts: RowCounts } {
+  const { rowCounts } = v.parse(headerSchema, JSON.parse(rows.get(name) ?? ''));
+  const fields = Object.entries(rowCounts).map(([field, rowCount]) => {
+    const json = listFieldKeys(name, field, rowCount)
+      .map(key => rows.get(key))
+      .join('');
+    // Immer stops at a frozen value, which spares the first update a walk over years of history.
+    return [field, Object.freeze(JSON.parse(json))];
+  });
+  const state: SliceState = Object.fromEntries(fields);
+  v.assert(LEARNER_DATA_SCHEMAS[name], state);
+  return { state, rowCounts };
+}

@@ -1,0 +1,29 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { getLocalDate } from '../helpers/dates/localDates';
+import { scheduleCard } from '../helpers/review/scheduleCard';
+import type { LearnerData } from '../types/learnerData';
+import { isAttemptFinished } from './events';
+
+const initialState: LearnerData['review'] = { cards: {}, lastReviewDate: null };
+
+export const reviewSlice = createSlice({
+  name: 'review',
+  initialState,
+  reducers: {},
+  extraReducers: builder =>
+    builder.addMatcher(isAttemptFinished, (review, { payload: { attempt, results } }) => {
+      if (attempt.source.kind === 'retry') {
+        return;
+      }
+      for (const { summary, isCorrect } of results) {
+        review.cards[summary.id] = scheduleCard(
+          review.cards[summary.id],
+          isCorrect,
+          attempt.finishedAt,
+        );
+      }
+      if (attempt.source.kind === 'review' && attempt.status === 'completed') {
+        review.lastReviewDate = getLocalDate(attempt.startedAt);
+      }
+    }),
+});
