@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
+import { getSpokenText } from '../helpers/text/getSpokenText';
 import type { ColourName } from '../theme/colours';
 import { useTheme } from '../theme/theme';
 import type { TextPresetName } from '../theme/typography';
@@ -26,6 +27,9 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={TITLE_PRESETS.includes(preset) ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
+      aria-label={
+        typeof textProps.children === 'string' ? getSpokenText(textProps.children) : undefined
+      }
       {...textProps}
       style={[textPresets[preset], { color: colours[colour], textAlign: align }, style]}
     />

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../theme/theme';
+import { Bubbles } from './Bubbles';
+import { Card } from './Card';
+import { Flask } from './Flask';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { useCountUp } from './useCountUp';
+
+type Props = {
+  streak: number;
+  /** Undefined when the day's answers could not be read from storage. */
+  result?: { score: number; questionCount: number; xpEarned: number };
+  /** Plays the celebration, for the moment of completion. */
+  isCelebrating: boolean;
+};
+
+function CountedXp({ xp }: { xp: number }): string {
+  return `+${useCountUp(xp)} XP`;
+}
+
+export function ChallengeDoneCard({ streak, result, isCelebrating }: Props): ReactElement {
+  const { isPresenting } = useTheme();
+  return (
+    <Card colour="hero" style={styles.card}>
+      {!isPresenting && <Bubbles isRising={isCelebrating} />}
+      <Flask fraction={1} height={124} />
+      <Stack gap="xs" isCentred>
+        <Text role="heading" preset="title" colour="onHero" align="center">
+          {isPresenting ? 'Challenge complete' : `${streak} day streak`}
+        </Text>
+        {result && (
+          <Text colour="onHeroMuted" align="center">
+            {`${result.score} of ${result.questionCount} correct${isPresenting ? '' : ' · '}`}
+            {!isPresenting && (
+              <Text preset="label" colour="accent">
+                {isCelebrating ? <CountedXp xp={result.xpEarned} /> : `+${result.xpEarned} XP`}
+              </Text>
+            )}
+          </Text>
+        )}
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { alignItems: 'center', gap: 14, overflow: 'hidden' } });

@@ -1,0 +1,86 @@
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/theme';
+import { useLayout } from './useLayout';
+import { useRevealFocusedField } from './useRevealFocusedField';
+
+type Props = {
+  children: ReactNode;
+  header?: ReactNode;
+  /** Pinned below the content and above the keyboard. It holds the screen's primary action. */
+  footer?: ReactNode;
+  /** Pinned below the content from edge to edge. It pads itself for the bottom inset. */
+  panel?: ReactNode;
+  /** The child is a virtualised list, which scrolls itself and takes `useLayout().columnStyle`. */
+  hasList?: boolean;
+  hasTwoPanes?: boolean;
+  /** The tab bar already covers the bottom inset. */
+  isTab?: boolean;
+  scrollRef?: RefObject<ScrollView | null>;
+};
+
+/** Gives a screen its safe area, keyboard avoidance, scrolling and centred column. */
+export function Screen({
+  children,
+  header,
+  footer,
+  panel,
+  hasList,
+  hasTwoPanes,
+  isTab,
+  scrollRef,
+}: Props): ReactElement {
+  const { colours } = useTheme();
+  const { columnStyle } = useLayout(hasTwoPanes);
+  const insets = useSafeAreaInsets();
+  const ownScrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  useRevealFocusedField(scrollRef ?? ownScrollRef, contentRef);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, so the content needs that much less padding.
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.fill, { backgroundColor: colours.background }]}
+    >
+      <View
+        style={[
+          styles.fill,
+          { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
+        {header && <View style={columnStyle}>{header}</View>}
+        {hasList ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <ScrollView
+            ref={scrollRef ?? ownScrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.grow}
+            tabIndex={0}
+          >
+            <View
+              ref={contentRef}
+              style={[columnStyle, styles.content, !header && styles.topMargin]}
+            >
+              {children}
+            </View>
+          </ScrollView>
+        )}
+        {footer && <View style={[columnStyle, styles.footer]}>{footer}</View>}
+      </View>
+      {panel || (!isTab && <View style={{ height: insets.bottom }} />)}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xxl },
+  topMargin: { paddingTop: SPACING.lg },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+});

@@ -1,0 +1,101 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADII, SCREEN_MARGIN, SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/theme';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { useAnimatedNumber } from './useAnimatedNumber';
+
+const SLIDE_DISTANCE = 80;
+
+type Props = {
+  /** Set in the display font, so it must not hold a formula. */
+  title: string;
+  children: ReactNode;
+  onClose(): void;
+};
+
+/** A modal panel at the bottom of the screen. It is open for as long as it is mounted. */
+export function Sheet({ title, children, onClose }: Props): ReactElement {
+  const { colours } = useTheme();
+  const insets = useSafeAreaInsets();
+  const translateY = useAnimatedNumber(0, { initialValue: SLIDE_DISTANCE, durationMs: 200 });
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[
+          styles.backdrop,
+          { backgroundColor: colours.scrim, paddingTop: insets.top + SPACING.xxl },
+        ]}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            {
+              backgroundColor: colours.background,
+              paddingBottom: insets.bottom,
+              transform: [{ translateY }],
+            },
+          ]}
+        >
+          <Row style={styles.titleRow}>
+            <Stack fills>
+              <Text role="heading" preset="subtitle">
+                {title}
+              </Text>
+            </Stack>
+            <IconButton icon="close" label="Close" colour="textMuted" onPress={() => onClose()} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    borderTopLeftRadius: RADII.hero,
+    borderTopRightRadius: RADII.hero,
+  },
+  titleRow: { paddingTop: SPACING.md, paddingLeft: SCREEN_MARGIN, paddingRight: SPACING.sm },
+  content: {
+    gap: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: SPACING.lg,
+  },
+});

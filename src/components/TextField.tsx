@@ -1,0 +1,111 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { getSpokenText } from '../helpers/text/getSpokenText';
+import type { ColourName } from '../theme/colours';
+import { CONTROL_HEIGHT, RADII, SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/theme';
+import type { TextPresetName } from '../theme/typography';
+import { FieldMessage } from './FieldMessage';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+export type TextFieldProps = Omit<TextInputProps, 'style'> & {
+  label: string;
+  /** Leaves `label` to screen readers, where the context already names the field. */
+  isLabelHidden?: boolean;
+  preset?: TextPresetName;
+  /** Colours the border, and the message if there is one. */
+  tone?: 'error' | 'warning' | 'success';
+  /** An error, unless `tone` is `warning`. */
+  message?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+};
+
+export function TextField({
+  label,
+  isLabelHidden,
+  preset = 'body',
+  message,
+  tone = message ? 'error' : undefined,
+  leading,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { colours, textPresets, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const borderColour: ColourName = tone ?? (isFocused ? 'primary' : 'inputBorder');
+  // A line height shifts the text of a single-line input off centre on iOS.
+  const { lineHeight, ...font } = textPresets[preset];
+  return (
+    <Stack gap="xs">
+      {!isLabelHidden && (
+        <Text aria-hidden preset="secondary" colour="textMuted">
+          {label}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.box,
+          { backgroundColor: colours.surface, borderColor: colours[borderColour] },
+          (isFocused || tone) && styles.activeBox,
+        ]}
+      >
+        {leading}
+        <TextInput
+          aria-label={getSpokenText(label) ?? label}
+          placeholderTextColor={colours.textMuted}
+          cursorColor={colours.primary}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={2}
+          disableFullscreenUI
+          returnKeyType={inputProps.multiline ? 'default' : 'done'}
+          {...inputProps}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            font,
+            { color: colours.text },
+            inputProps.multiline && [styles.multiline, { lineHeight }],
+          ]}
+        />
+        {trailing}
+      </View>
+      {message && (
+        <FieldMessage message={message} tone={tone === 'warning' ? 'warning' : 'error'} />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The border thickens by as much as the padding thins, so the content does not move.
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: 1,
+    paddingLeft: 15,
+    paddingRight: 5,
+    borderWidth: 1,
+    borderRadius: RADII.control,
+  },
+  activeBox: { paddingVertical: 0, paddingLeft: 14, paddingRight: 4, borderWidth: 2 },
+  input: { flex: 1, minWidth: 0, minHeight: CONTROL_HEIGHT - 4, padding: 0 },
+  multiline: {
+    minHeight: 200,
+    paddingVertical: SPACING.md,
+    paddingRight: SPACING.sm,
+    textAlignVertical: 'top',
+  },
+});

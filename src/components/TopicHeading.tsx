@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { describeMastery, getMasteryPct } from '../helpers/progress/mastery';
+import type { Topic } from '../types/course';
+import type { TopicMastery } from '../types/learnerData';
+import { Row } from './Row';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { TopicTile } from './TopicTile';
+import { useLayout } from './useLayout';
+
+type Props = { topic: Topic; mastery: TopicMastery | undefined };
+
+export function TopicHeading({ topic, mastery }: Props): ReactElement {
+  const { isNarrow } = useLayout();
+  const bestScorePct = mastery?.bestScorePct ?? null;
+  return (
+    <Row gap="lg">
+      <TopicTile topic={topic} masteryPct={getMasteryPct(mastery)} size={isNarrow ? 64 : 80} />
+      <Stack fills gap="xs">
+        <Text role="heading" preset="subtitle">
+          {topic.title}
+        </Text>
+        <Text preset="secondary" colour="textMuted">
+          {`${describeMastery(mastery)}${bestScorePct === null ? '' : ` · best score ${bestScorePct}%`}`}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}

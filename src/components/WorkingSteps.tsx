@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import type { Working } from '../helpers/notes/noteMarkup';
+import { Chip } from './Chip';
+import { ChipRow } from './ChipRow';
+import { Marker } from './Marker';
+import { RichText } from './RichText';
+import { Row } from './Row';
+import { Stack } from './Stack';
+import { useRevealedSteps } from './useRevealedSteps';
+
+type Props = { working: Working; onTermPress?: (termId: string) => void };
+
+/** An explanation or worked example: its introduction, numbered steps and answer. */
+export function WorkingSteps({
+  working: { introduction, steps, conclusion, answer },
+  onTermPress,
+}: Props): ReactElement {
+  const { visibleCount, isComplete, revealNextStep } = useRevealedSteps(
+    steps.length + (answer ? 1 : 0),
+  );
+  const renderParagraph = (text: string): ReactElement => (
+    <RichText key={text} onTermPress={onTermPress}>
+      {text}
+    </RichText>
+  );
+  return (
+    <Stack gap="md">
+      {introduction.map(renderParagraph)}
+      {steps.slice(0, visibleCount).map((step, index) => (
+        <Row key={index} gap="md" align="flex-start">
+          <Marker text={String(index + 1)} />
+          <Stack fills>{renderParagraph(step)}</Stack>
+        </Row>
+      ))}
+      {isComplete && answer && (
+        <Row gap="md">
+          <Marker icon="check-bold" colour="success" surface="successSurface" />
+          <Stack fills>
+            <RichText preset="label" colour="success">
+              {answer}
+            </RichText>
+          </Stack>
+        </Row>
+      )}
+      {isComplete ? (
+        conclusion.map(renderParagraph)
+      ) : (
+        <ChipRow>
+          <Chip
+            label={visibleCount < steps.length ? 'Show next step' : 'Show the answer'}
+            icon="arrow-down"
+            onPress={revealNextStep}
+          />
+        </ChipRow>
+      )}
+    </Stack>
+  );
+}

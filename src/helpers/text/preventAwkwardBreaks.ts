@@ -1,0 +1,16 @@
+import { unitSchema } from '../../types/units';
+
+const NO_BREAK_SPACE = '\u00A0';
+const WORD_JOINER = '\u2060';
+const NUMBER_BEFORE_UNIT = new RegExp(
+  `([\\d⁰¹²³⁴-⁹…]) (?=(?:${unitSchema.options.join('|')})(?![A-Za-z]))`,
+  'g',
+);
+
+/** Keeps a number with its unit or power of ten, and a compound unit whole, when a line wraps. */
+export function preventAwkwardBreaks(text: string): string {
+  return text
+    .replace(NUMBER_BEFORE_UNIT, `$1${NO_BREAK_SPACE}`)
+    .replace(/(\d) × (?=10[⁻⁰¹²³⁴-⁹])/g, `$1${NO_BREAK_SPACE}×${NO_BREAK_SPACE}`)
+    .replace(/\/(?=(?:dm³|cm³|mol|min|s|g)(?![a-z]))/g, `/${WORD_JOINER}`);
+}
