@@ -7,9 +7,10 @@ const NUMBER_BEFORE_UNIT = new RegExp(
   'g',
 );
 
-/** Keeps a number with its unit or power of ten, and a compound unit whole, when a line wraps. */
+/** Keeps a number whole and with its unit or power of ten, and a compound unit whole, in wrapping. */
 export function preventAwkwardBreaks(text: string): string {
   return text
+    .replace(/(\d) (?=\d{3}\b)/g, `$1${NO_BREAK_SPACE}`)
     .replace(NUMBER_BEFORE_UNIT, `$1${NO_BREAK_SPACE}`)
     .replace(/(\d) × (?=10[⁻⁰¹²³⁴-⁹])/g, `$1${NO_BREAK_SPACE}×${NO_BREAK_SPACE}`)
     .replace(/\/(?=(?:dm³|cm³|mol|min|s|g)(?![a-z]))/g, `/${WORD_JOINER}`);
