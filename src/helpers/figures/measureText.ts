@@ -20,7 +20,7 @@ const ADVANCES_EM = new Map(
   ),
 );
 
-export type Font = { fontSize: number; isBold: boolean };
+type Font = { fontSize: number; isBold: boolean };
 
 /** Estimates the width of one line in Limewater Sans. SVG text cannot be measured before it is drawn. */
 export function measureText(text: string, { fontSize, isBold }: Font): number {
