@@ -14,7 +14,7 @@ type Props<Value> = {
   value: Value | undefined;
   /** `scroll` keeps one line that runs to the screen's edges; `fill` shares the width. */
   layout?: 'wrap' | 'scroll' | 'fill';
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 };
 
 export function ChoiceChips<Value extends string | number>({

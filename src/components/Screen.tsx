@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../theme/metrics';
@@ -19,6 +19,8 @@ type Props = {
   /** The tab bar already covers the bottom inset. */
   isTab?: boolean;
   scrollRef?: RefObject<ScrollView | null>;
+  /** Identifies the page on show. A new value scrolls back to the top. */
+  scrollKey?: string | number;
 };
 
 /** Gives a screen its safe area, keyboard avoidance, scrolling and centred column. */
@@ -31,13 +33,20 @@ export function Screen({
   hasTwoPanes,
   isTab,
   scrollRef,
+  scrollKey,
 }: Props): ReactElement {
   const { colours } = useTheme();
   const { columnStyle } = useLayout(hasTwoPanes);
   const insets = useSafeAreaInsets();
   const ownScrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  useRevealFocusedField(scrollRef ?? ownScrollRef, contentRef);
+  const activeScrollRef = scrollRef ?? ownScrollRef;
+  useRevealFocusedField(activeScrollRef, contentRef);
+  useEffect(() => {
+    if (scrollKey !== undefined) {
+      activeScrollRef.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [activeScrollRef, scrollKey]);
 
   return (
     <KeyboardAvoidingView
@@ -57,7 +66,7 @@ export function Screen({
           <View style={styles.fill}>{children}</View>
         ) : (
           <ScrollView
-            ref={scrollRef ?? ownScrollRef}
+            ref={activeScrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.grow}
             tabIndex={0}

@@ -5,9 +5,14 @@ import { TextField } from './TextField';
 
 const MAX_QUERY_LENGTH = 100;
 
-type Props = { label: string; query: string; onQueryChange(query: string): void };
+type Props = {
+  label: string;
+  query: string;
+  onQueryChange(query: string): void;
+  onFocus?: () => void;
+};
 
-export function SearchField({ label, query, onQueryChange }: Props): ReactElement {
+export function SearchField({ label, query, onQueryChange, onFocus }: Props): ReactElement {
   return (
     <TextField
       label={label}
@@ -15,6 +20,7 @@ export function SearchField({ label, query, onQueryChange }: Props): ReactElemen
       placeholder={label}
       value={query}
       onChangeText={onQueryChange}
+      onFocus={onFocus}
       maxLength={MAX_QUERY_LENGTH}
       autoCapitalize="none"
       autoCorrect={false}

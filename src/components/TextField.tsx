@@ -28,7 +28,7 @@ export function TextField({
   isLabelHidden,
   preset = 'body',
   message,
-  tone = message ? 'error' : undefined,
+  tone: requestedTone,
   leading,
   trailing,
   onFocus,
@@ -37,6 +37,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colours, textPresets, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const tone = requestedTone ?? (message ? 'error' : undefined);
   const borderColour: ColourName = tone ?? (isFocused ? 'primary' : 'inputBorder');
   // A line height shifts the text of a single-line input off centre on iOS.
   const { lineHeight, ...font } = textPresets[preset];

@@ -8,14 +8,15 @@ const STEP_INTERVAL_MS = 35;
 export function useCountUp(target: number): number {
   const { isMotionReduced } = useTheme();
   const [step, setStep] = useState(isMotionReduced ? STEP_COUNT : 0);
+  const isFinished = step >= STEP_COUNT;
 
   useEffect(() => {
-    if (step === STEP_COUNT) {
+    if (isFinished) {
       return undefined;
     }
-    const timer = setTimeout(() => setStep(step + 1), STEP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, [step]);
+    const timer = setInterval(() => setStep(lastStep => lastStep + 1), STEP_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isFinished]);
 
-  return Math.round(target * (1 - (1 - step / STEP_COUNT) ** 2));
+  return isFinished ? target : Math.round(target * (1 - (1 - step / STEP_COUNT) ** 2));
 }

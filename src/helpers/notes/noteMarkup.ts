@@ -60,3 +60,11 @@ export function parseWorking(text: string): Working {
   }
   return working;
 }
+
+export function removeFencedBlocks(body: string, blockNames: string[]): string {
+  return blockNames.length === 0
+    ? body
+    : body.replace(FENCED_BLOCK_PATTERN, (block, name: string) =>
+        blockNames.includes(name) ? '' : block,
+      );
+}

@@ -16,3 +16,11 @@ export function isExpired({ source, startedAt }: ActiveAttempt, now: Date): bool
     ? source.date < getLocalDate(now)
     : now.getTime() - startedAt >= QUIZ_RESUME_WINDOW_MS;
 }
+
+/** Options are shuffled once per attempt. A class shares one order, so letters match on the board. */
+export function getShuffleSeed({ id, source }: Pick<ActiveAttempt, 'id' | 'source'>): string {
+  if (source.kind === 'classCode') {
+    return source.code;
+  }
+  return source.kind === 'challenge' ? source.date : id;
+}

@@ -1,0 +1,37 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../src/App';
+import { CONTENT_FILES } from '../src/content/contentFiles';
+import { createContent } from '../src/content/createContent';
+import type { Content } from '../src/types/content';
+import { createPreviewServices } from './preview/createPreviewServices';
+import { muteNativeDriverNotice } from './preview/muteNativeDriverNotice';
+import { PhoneInsets } from './preview/PhoneInsets';
+import './preview/preview.css';
+
+/** With `fault=render`, opening any note fails, which shows the recovery screen. */
+function addRenderFault(content: Content): Content {
+  if (new URLSearchParams(window.location.search).get('fault') !== 'render') {
+    return content;
+  }
+  return {
+    ...content,
+    getNote(noteId) {
+      throw new Error(`Simulated render failure for noteId ${noteId}`);
+    },
+  };
+}
+
+async function startPreview(container: HTMLElement): Promise<void> {
+  const content = createContent(CONTENT_FILES);
+  const services = await createPreviewServices(content);
+  // A phone has its fonts from the start, so no screen should have to fetch one.
+  await Promise.all([...document.fonts].map(font => font.load()));
+  createRoot(container).render(
+    <PhoneInsets>
+      <App services={services} content={addRenderFault(content)} />
+    </PhoneInsets>,
+  );
+}
+
+muteNativeDriverNotice();
+void startPreview(document.getElementById('root') ?? document.body);

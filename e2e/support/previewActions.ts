@@ -1,0 +1,89 @@
+import type { Page } from '@playwright/test';
+import { createAnswer } from '../../dev/samples/playAttempt';
+import { CONTENT_FILES } from '../../src/content/contentFiles';
+import { createContent } from '../../src/content/createContent';
+import { getPlainText } from '../../src/helpers/notes/noteMarkup';
+import { getSpokenText } from '../../src/helpers/text/getSpokenText';
+import type { Question } from '../../src/types/questions';
+
+export const content = createContent(CONTENT_FILES);
+
+type Role = Parameters<Page['getByRole']>[0];
+
+function getSpokenName(text: string): string {
+  return getSpokenText(getPlainText(text)) ?? getPlainText(text);
+}
+
+/** Opens the preview with the URL parameters that docs/development.md lists. */
+export async function openPreview(
+  page: Page,
+  parameters: Record<string, string> = {},
+): Promise<void> {
+  await page.goto(
+    `/?${new URLSearchParams({ date: '2027-01-11T09:41', seed: 'e2e', ...parameters })}`,
+  );
+  await page.getByRole('tab', { name: 'Home' }).waitFor({ timeout: 90_000 });
+}
+
+/** Presses the last match, which is the one in a sheet when a sheet is open. */
+export async function pressControl(
+  page: Page,
+  name: string | RegExp,
+  role: Role = 'button',
+): Promise<void> {
+  await page.getByRole(role, { name }).last().click();
+}
+
+export async function getShownQuestion(page: Page): Promise<Question> {
+  const testId = await page
+    .getByTestId(/^question-/)
+    .last()
+    .getAttribute('data-testid');
+  const question = content.getQuestion(testId?.replace('question-', '') ?? '');
+  if (!question) {
+    throw new Error(`The content has no question for testId ${testId}`);
+  }
+  return question;
+}
+
+async function arrangeItems(page: Page, items: string[]): Promise<void> {
+  const tiles = page.getByRole('checkbox');
+  // The first swap always moves something, so Check is enabled even if the target is the start order.
+  await tiles.nth(0).click();
+  await tiles.nth(1).click();
+  for (const [targetIndex, item] of items.entries()) {
+    const names = await tiles.evaluateAll(elements =>
+      elements.map(element => element.ariaLabel?.slice('1: '.length)),
+    );
+    await tiles.nth(names.indexOf(getSpokenName(item))).click();
+    await tiles.nth(targetIndex).click();
+  }
+}
+
+/** Enters a right or wrong answer to the question on screen, without checking it. */
+export async function enterAnswer(page: Page, isCorrect: boolean): Promise<void> {
+  const answer = createAnswer(await getShownQuestion(page), isCorrect);
+  if (typeof answer === 'string') {
+    await page.getByRole('radio', { name: getSpokenName(answer), exact: true }).click();
+  } else if (Array.isArray(answer)) {
+    await arrangeItems(page, answer);
+  } else {
+    await page.getByLabel('Your answer').fill(String(answer.value));
+    if (answer.unit) {
+      await pressControl(page, /^Unit:/);
+      await page
+        .getByRole('radio')
+        .filter({ has: page.getByText(answer.unit, { exact: true }) })
+        .click();
+    }
+  }
+}
+
+/** Answers one question for each of `results`, moving on after each. */
+export async function playQuestions(page: Page, results: boolean[]): Promise<void> {
+  for (const isCorrect of results) {
+    await enterAnswer(page, isCorrect);
+    await pressControl(page, /^Check$/);
+    await pressControl(page, /^(Next|See results)$/);
+  }
+}

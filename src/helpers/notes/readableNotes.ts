@@ -1,0 +1,35 @@
+import type { CourseLevel } from '../../types/course';
+import type { Note } from '../../types/notes';
+import { isInCourse } from '../course/isInCourse';
+import { getPlainText, removeFencedBlocks } from './noteMarkup';
+
+/** Study text with formulae is read slowly. */
+const CHARACTERS_PER_MINUTE = 650;
+
+/** The notes and practicals that open in the reader, as opposed to equations and symbols. */
+export function listReadableNotes(notes: Note[], level: CourseLevel): Note[] {
+  return notes.filter(
+    note => (note.kind === 'note' || note.kind === 'practical') && isInCourse(note, level),
+  );
+}
+
+/** Removes the Higher and separate-only blocks that a learner at `level` is not examined on. */
+export function filterBodyForCourse(body: string, level: CourseLevel): string {
+  return removeFencedBlocks(body, [
+    ...(level.tier === 'higher' ? [] : ['higher']),
+    ...(level.course === 'separate' ? [] : ['separate']),
+  ]);
+}
+
+/** The words of a body on one line, without markup or figure ids. */
+export function getReadableText(body: string, level: CourseLevel): string {
+  const text = removeFencedBlocks(filterBodyForCourse(body, level), ['figure']);
+  return getPlainText(text)
+    .replace(/(?:^|\n)(?:```\w*|## |- |\d+\. |\n)*/g, ' ')
+    .replace(/ {2,}/g, ' ')
+    .trim();
+}
+
+export function estimateReadingMinutes(note: Note): number {
+  return Math.ceil(note.body.length / CHARACTERS_PER_MINUTE);
+}

@@ -1,0 +1,32 @@
+import type { GivenAnswer } from '../../types/answers';
+import type { AnswerDraft, NumericDraft } from '../../types/attempts';
+import type { Question } from '../../types/questions';
+import type { Result } from '../../types/result';
+import { describeNumberError } from '../numbers/describeNumberError';
+import { parseNumber } from '../numbers/parseNumber';
+
+export function getNumericDraft(draft: AnswerDraft | null): NumericDraft {
+  return typeof draft === 'object' && draft !== null && 'text' in draft ? draft : { text: '' };
+}
+
+/** An ordering question never starts solved, so it has a draft only once an item has moved. */
+export function hasDraftContent(draft: AnswerDraft | null): draft is AnswerDraft {
+  return (
+    typeof draft === 'string' || Array.isArray(draft) || getNumericDraft(draft).text.trim() !== ''
+  );
+}
+
+/** Validates a draft before marking. The error is a message for the learner, and costs no mark. */
+export function readDraft(question: Question, draft: AnswerDraft): Result<GivenAnswer, string> {
+  if (typeof draft === 'string' || Array.isArray(draft)) {
+    return { ok: true, value: draft };
+  }
+  const number = parseNumber(draft.text);
+  if (!number.ok) {
+    return { ok: false, error: describeNumberError(number.error) };
+  }
+  if (question.type === 'numeric' && question.unit !== undefined && draft.unit === undefined) {
+    return { ok: false, error: 'Choose a unit for your answer.' };
+  }
+  return { ok: true, value: { value: number.value, unit: draft.unit } };
+}

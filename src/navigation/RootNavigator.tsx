@@ -1,0 +1,60 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useServices } from '../providers/ServicesProvider';
+import { useAppStore } from '../providers/StoreProvider';
+import { CoachScreen } from '../screens/tools/CoachScreen';
+import { QuizSetupScreen } from '../screens/practice/QuizSetupScreen';
+import { AnswerReviewScreen } from '../screens/quiz/AnswerReviewScreen';
+import { PlayerScreen } from '../screens/quiz/PlayerScreen';
+import { ResultScreen } from '../screens/quiz/ResultScreen';
+import { SingleQuestionScreen } from '../screens/quiz/SingleQuestionScreen';
+import { BookmarksScreen } from '../screens/study/BookmarksScreen';
+import { NoteScreen } from '../screens/study/NoteScreen';
+import { TopicScreen } from '../screens/study/TopicScreen';
+import { useTheme } from '../theme/theme';
+import type { StackRoutes } from '../types/routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const RESUMED_QUIZ_STATE = {
+  routes: [{ name: 'Tabs' }, { name: 'Player', params: { slot: 'quiz' } }],
+};
+
+export function RootNavigator({ resumesQuiz }: { resumesQuiz: boolean }): ReactElement {
+  const { colours, isDark, isMotionReduced } = useTheme();
+  const { hideSplashScreen } = useServices();
+  const store = useAppStore();
+  // Quitting ends a quiz, so one that is in progress at launch was interrupted by a kill.
+  const [initialState] = useState(() =>
+    resumesQuiz && store.getState().activeAttempts.quiz ? RESUMED_QUIZ_STATE : undefined,
+  );
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colours.background } };
+  }, [isDark, colours]);
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      initialState={initialState}
+      onReady={hideSplashScreen}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Topic" component={TopicScreen} />
+        <Stack.Screen name="Note" component={NoteScreen} />
+        <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
+        <Stack.Screen name="QuizSetup" component={QuizSetupScreen} />
+        <Stack.Screen name="Player" component={PlayerScreen} />
+        <Stack.Screen name="SingleQuestion" component={SingleQuestionScreen} />
+        <Stack.Screen name="Result" component={ResultScreen} />
+        <Stack.Screen name="AnswerReview" component={AnswerReviewScreen} />
+        <Stack.Screen name="Coach" component={CoachScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { ListCard } from '../../components/ListCard';
+import { Section } from '../../components/Section';
+import { TopicRow } from '../../components/TopicRow';
+import { describeMastery } from '../../helpers/progress/mastery';
+import { useContent } from '../../providers/ContentProvider';
+import { useAppSelector } from '../../providers/StoreProvider';
+import { useAppNavigation } from '../../providers/useAppNavigation';
+
+export function TopicShortcuts(): ReactElement {
+  const navigation = useAppNavigation();
+  const { topics } = useContent();
+  const masteryByTopic = useAppSelector(state => state.mastery.topics);
+  return (
+    <Section title="Topics">
+      <ListCard>
+        {topics.map(topic => (
+          <TopicRow
+            key={topic.id}
+            topic={topic}
+            mastery={masteryByTopic[topic.id]}
+            subtitle={describeMastery(masteryByTopic[topic.id])}
+            onPress={() => navigation.navigate('Topic', { topicId: topic.id })}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { PendingQuizCard } from '../../components/PendingQuizCard';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { TopicRow } from '../../components/TopicRow';
+import { TopicsByPaper } from '../../components/TopicsByPaper';
+import { useContent } from '../../providers/ContentProvider';
+import { useAppSelector } from '../../providers/StoreProvider';
+import { useAppNavigation } from '../../providers/useAppNavigation';
+import { usePendingQuiz } from '../../providers/usePendingQuiz';
+
+function PendingQuiz(): ReactElement {
+  return <PendingQuizCard {...usePendingQuiz()} />;
+}
+
+export function PracticeScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const { topics } = useContent();
+  const masteryByTopic = useAppSelector(state => state.mastery.topics);
+  return (
+    <Screen isTab hasTwoPanes>
+      <Text role="heading" preset="title">
+        Practice
+      </Text>
+      <PendingQuiz />
+      <TopicsByPaper
+        topics={topics}
+        renderTopic={topic => {
+          const bestScorePct = masteryByTopic[topic.id]?.bestScorePct ?? null;
+          return (
+            <TopicRow
+              key={topic.id}
+              topic={topic}
+              mastery={masteryByTopic[topic.id]}
+              subtitle={bestScorePct === null ? 'No best score yet' : `Best score ${bestScorePct}%`}
+              onPress={() => navigation.navigate('QuizSetup', { topicId: topic.id })}
+            />
+          );
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnimatedNumber } from '../../components/useAnimatedNumber';
+import { useLayout } from '../../components/useLayout';
+import { RADII, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+
+const SLIDE_DISTANCE = 160;
+
+type Props = { isCorrect: boolean; footer: ReactNode; children: ReactNode };
+
+/** Slides up below the question, and scrolls above its pinned footer when it is long. */
+export function FeedbackPanel({ isCorrect, footer, children }: Props): ReactElement {
+  const { colours } = useTheme();
+  const { columnStyle } = useLayout();
+  const insets = useSafeAreaInsets();
+  const translateY = useAnimatedNumber(0, { initialValue: SLIDE_DISTANCE, durationMs: 200 });
+  const backgroundColor = isCorrect ? colours.successSurface : colours.errorSurface;
+  return (
+    <Animated.View
+      style={[
+        styles.panel,
+        { backgroundColor, paddingBottom: insets.bottom, transform: [{ translateY }] },
+      ]}
+    >
+      <ScrollView persistentScrollbar contentContainerStyle={[columnStyle, styles.content]}>
+        {children}
+      </ScrollView>
+      <View style={[columnStyle, styles.footer]}>{footer}</View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    maxHeight: '64%',
+    borderTopLeftRadius: RADII.hero,
+    borderTopRightRadius: RADII.hero,
+    overflow: 'hidden',
+  },
+  content: { paddingTop: SPACING.xl, paddingBottom: SPACING.xs },
+  footer: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+});

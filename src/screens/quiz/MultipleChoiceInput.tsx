@@ -1,0 +1,46 @@
+import { useMemo, type ReactElement } from 'react';
+import { Stack } from '../../components/Stack';
+import { shuffleChoices } from '../../helpers/quiz/shuffleChoices';
+import type { MultipleChoiceQuestion } from '../../types/questions';
+import type { AnswerInputProps } from './answerInputProps';
+import { ChoiceTile, type ChoiceState } from './ChoiceTile';
+
+const OPTION_LETTERS = 'ABCD';
+
+export function MultipleChoiceInput({
+  question,
+  shuffleSeed,
+  draft,
+  answer,
+  onDraftChange,
+}: AnswerInputProps<MultipleChoiceQuestion>): ReactElement {
+  const options = useMemo(() => shuffleChoices(question, shuffleSeed), [question, shuffleSeed]);
+  const chosenOption = answer ? answer.given : draft;
+
+  function getState(option: string): ChoiceState {
+    if (answer && option === question.correct) {
+      return 'correct';
+    }
+    if (option !== chosenOption) {
+      return 'idle';
+    }
+    return answer ? 'wrong' : 'selected';
+  }
+
+  return (
+    <Stack gap="sm" role="radiogroup" aria-label="Options">
+      {options.map((option, index) => (
+        <ChoiceTile
+          key={option}
+          role="radio"
+          aria-checked={option === chosenOption}
+          disabled={answer !== undefined}
+          text={option}
+          marker={OPTION_LETTERS.charAt(index)}
+          state={getState(option)}
+          onPress={() => onDraftChange(option)}
+        />
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { ChallengeDoneCard } from '../../components/ChallengeDoneCard';
+import { LevelCard } from '../../components/LevelCard';
+import { Screen } from '../../components/Screen';
+import { TwoPanes } from '../../components/TwoPanes';
+import { useContent } from '../../providers/ContentProvider';
+import { useAppDispatch, useAppSelector } from '../../providers/StoreProvider';
+import { selectAttempt, selectCourseLevel } from '../../store/selectors';
+import { listRetryQuestionIds, startRetry } from '../../store/startThunks';
+import { useTheme } from '../../theme/theme';
+import type { ScreenProps } from '../../types/routes';
+import { DoubleTapGuard } from './DoubleTapGuard';
+import { MissingAttempt } from './MissingAttempt';
+import { QuizSummary } from './QuizSummary';
+import { ResultActions } from './ResultActions';
+import { WrongAnswerList } from './WrongAnswerList';
+
+export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): ReactElement {
+  const { attemptId } = route.params;
+  const content = useContent();
+  const dispatch = useAppDispatch();
+  const { isPresenting } = useTheme();
+  const attempt = useAppSelector(state => selectAttempt(state, attemptId));
+  const { totalXp, currentStreak } = useAppSelector(state => state.progress);
+  const level = useAppSelector(selectCourseLevel);
+  if (!attempt) {
+    return <MissingAttempt onBack={navigation.goBack} />;
+  }
+
+  const { source, score, answers, xpEarned } = attempt;
+  const isChallenge = source.kind === 'challenge';
+  const canRetry = listRetryQuestionIds(attempt, content, level).length > 0;
+
+  const retryWrongAnswers = (): void => {
+    dispatch(startRetry(attempt));
+    navigation.replace('Player', { slot: 'quiz' });
+  };
+  const closeResult = (): void =>
+    isChallenge ? navigation.popTo('Tabs', { screen: 'Challenge' }) : navigation.goBack();
+
+  return (
+    <Screen
+      hasTwoPanes
+      footer={
+        <DoubleTapGuard>
+          <ResultActions>
+            {canRetry && <Button label="Retry wrong ones" onPress={retryWrongAnswers} />}
+            <Button
+              label="Done"
+              variant={canRetry ? 'secondary' : 'primary'}
+              onPress={closeResult}
+            />
+          </ResultActions>
+        </DoubleTapGuard>
+      }
+    >
+      <TwoPanes
+        first={
+          isChallenge ? (
+            <ChallengeDoneCard
+              streak={currentStreak}
+              result={{ score, questionCount: answers.length, xpEarned }}
+              isCelebrating
+            />
+          ) : (
+            <QuizSummary attempt={attempt} />
+          )
+        }
+        second={
+          <>
+            {!isPresenting && <LevelCard totalXp={totalXp} />}
+            <WrongAnswerList
+              answers={answers}
+              onReview={questionId =>
+                navigation.navigate('AnswerReview', { attemptId, questionId })
+              }
+            />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import type { AnswerDraft, MarkedAnswer } from '../../types/attempts';
+import type { Question } from '../../types/questions';
+
+export type AnswerInputProps<QuestionType extends Question = Question> = {
+  question: QuestionType;
+  /** Fixes the order of options and items. */
+  shuffleSeed: string;
+  draft: AnswerDraft | null;
+  /** Set once the question is marked, which makes the input read-only. */
+  answer: MarkedAnswer | undefined;
+  /** Why the draft could not be marked. */
+  errorMessage?: string;
+  onDraftChange(draft: AnswerDraft): void;
+};

@@ -1,0 +1,90 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Markdown, {
+  MarkdownIt,
+  type ASTNode,
+  type RenderRules,
+} from 'react-native-markdown-display';
+import { Marker } from '../../components/Marker';
+import { RichText } from '../../components/RichText';
+import { Row } from '../../components/Row';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { SPACING } from '../../theme/metrics';
+import { NoteBlock } from './NoteBlock';
+
+// Only block syntax is on: RichText handles inline markup, and links and images cannot be parsed.
+const PARSER = MarkdownIt('zero', { typographer: false }).enable(['heading', 'list', 'fence']);
+
+type FenceNode = ASTNode & { sourceInfo?: string };
+
+function getNodeText(node: ASTNode): string {
+  if (node.type === 'softbreak') {
+    return ' ';
+  }
+  return node.type === 'text' ? node.content : node.children.map(getNodeText).join('');
+}
+
+function createRules(onTermPress: (termId: string) => void): RenderRules {
+  const renderList: RenderRules['body'] = (node, children) => (
+    <Stack key={node.key} gap="sm">
+      {children}
+    </Stack>
+  );
+  return {
+    body: (node, children) => (
+      <Stack key={node.key} gap="lg">
+        {children}
+      </Stack>
+    ),
+    paragraph: (node, children) => <View key={node.key}>{children}</View>,
+    textgroup: node => (
+      <RichText key={node.key} preset="note" onTermPress={onTermPress}>
+        {getNodeText(node)}
+      </RichText>
+    ),
+    heading2: node => (
+      <Text key={node.key} role="heading" aria-level={2} preset="heading" style={styles.heading}>
+        {getNodeText(node)}
+      </Text>
+    ),
+    bullet_list: renderList,
+    ordered_list: renderList,
+    list_item: (node, children, [list]) => (
+      <Row key={node.key} gap="md" align="flex-start">
+        {list?.type === 'ordered_list' ? (
+          <Marker text={String(Number(list.attributes.start ?? 1) + node.index)} />
+        ) : (
+          <Text aria-hidden preset="note" colour="primary">
+            •
+          </Text>
+        )}
+        <Stack fills>{children}</Stack>
+      </Row>
+    ),
+    fence: (node: FenceNode) => (
+      <NoteBlock
+        key={node.key}
+        block={{ name: node.sourceInfo ?? '', text: node.content.trim() }}
+        onTermPress={onTermPress}
+      />
+    ),
+  };
+}
+
+type Props = {
+  body: string;
+  /** Must be stable, because the Markdown library remounts its whole tree on every render. */
+  onTermPress(termId: string): void;
+};
+
+export const NoteMarkdown = memo(function NoteMarkdown({ body, onTermPress }: Props): ReactElement {
+  const rules = useMemo(() => createRules(onTermPress), [onTermPress]);
+  return (
+    <Markdown markdownit={PARSER} rules={rules}>
+      {body}
+    </Markdown>
+  );
+});
+
+const styles = StyleSheet.create({ heading: { marginTop: SPACING.sm, marginBottom: -SPACING.sm } });

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { CourseBadges } from '../../components/CourseBadges';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { PagerFooter } from '../../components/PagerFooter';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { getPracticalNumber } from '../../helpers/course/getPracticalNumber';
+import { isInCourse } from '../../helpers/course/isInCourse';
+import { filterBodyForCourse } from '../../helpers/notes/readableNotes';
+import { useContent } from '../../providers/ContentProvider';
+import { useAppSelector } from '../../providers/StoreProvider';
+import { selectCourseLevel } from '../../store/selectors';
+import { TOPIC_COLOURS } from '../../theme/colours';
+import type { Note } from '../../types/notes';
+import type { ScreenProps } from '../../types/routes';
+import { BookmarkButton } from './BookmarkButton';
+import { CoachLink } from './CoachLink';
+import { NoteBody } from './NoteBody';
+
+export function NoteScreen({ navigation, route }: ScreenProps<'Note'>): ReactElement {
+  const { getNote, getTopic, listNotes } = useContent();
+  const level = useAppSelector(selectCourseLevel);
+  const note = getNote(route.params.noteId);
+  if (!note) {
+    return (
+      <Screen header={<Header onBack={navigation.goBack} />}>
+        <EmptyState
+          title="Note not found"
+          message="An update has removed this note."
+          actionLabel="Go back"
+          onAction={navigation.goBack}
+        />
+      </Screen>
+    );
+  }
+
+  const siblings = listNotes().filter(
+    other =>
+      other === note ||
+      (other.topicId === note.topicId && other.kind === note.kind && isInCourse(other, level)),
+  );
+  const index = siblings.indexOf(note);
+  const createOpener = (target: Note | undefined): (() => void) | undefined =>
+    target && (() => navigation.setParams({ noteId: target.id }));
+  const eyebrow =
+    note.kind === 'practical'
+      ? `Required practical ${getPracticalNumber(note.practicalId)}`
+      : getTopic(note.topicId).title;
+
+  return (
+    <Screen
+      hasTwoPanes={note.body.includes('```figure')}
+      scrollKey={note.id}
+      header={
+        <Header
+          title={`${index + 1} of ${siblings.length}`}
+          action={<BookmarkButton note={note} />}
+          onBack={navigation.goBack}
+        />
+      }
+      footer={
+        <PagerFooter
+          itemName="note"
+          onPrevious={createOpener(siblings[index - 1])}
+          onNext={createOpener(siblings[index + 1])}
+        >
+          <Button
+            fills
+            label="Try a question"
+            onPress={() => navigation.navigate('SingleQuestion', { noteId: note.id })}
+          />
+        </PagerFooter>
+      }
+    >
+      <Stack gap="xs">
+        <Row wraps>
+          <Text preset="secondaryLabel" colour={TOPIC_COLOURS[note.topicId]}>
+            {eyebrow}
+          </Text>
+          <CourseBadges tags={note} />
+        </Row>
+        <Text role="heading" preset="title">
+          {note.title}
+        </Text>
+      </Stack>
+      <NoteBody key={note.id} body={filterBodyForCourse(note.body, level)} />
+      {note.coachId && <CoachLink coach={note.coachId} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { CardList } from '../../components/CardList';
+import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import type { StudyItem } from '../../helpers/search/createStudyIndex';
+import { getExcerpt, searchEntries, type SearchEntry } from '../../helpers/search/searchIndex';
+import { formatCount } from '../../helpers/text/formatCount';
+import { useAppNavigation } from '../../providers/useAppNavigation';
+import { TOPIC_COLOURS } from '../../theme/colours';
+import type { GlossaryTerm } from '../../types/notes';
+import { TermSheet } from './TermSheet';
+
+type RowProps = { item: StudyItem; excerpt: string; onTermPress(term: GlossaryTerm): void };
+
+const ResultRow = memo(function ResultRow({ item, excerpt, onTermPress }: RowProps): ReactElement {
+  const navigation = useAppNavigation();
+  const isTerm = 'term' in item;
+
+  function openItem(): void {
+    Keyboard.dismiss();
+    if ('term' in item) {
+      onTermPress(item);
+    } else {
+      navigation.navigate('Note', { noteId: item.id });
+    }
+  }
+
+  return (
+    <ListRow
+      title={isTerm ? item.term : item.title}
+      subtitle={excerpt}
+      leading={
+        <Icon
+          name={isTerm ? 'alphabetical-variant' : 'book-open-page-variant-outline'}
+          colour={TOPIC_COLOURS[item.topicId]}
+        />
+      }
+      onPress={openItem}
+    />
+  );
+});
+
+type Props = {
+  query: string;
+  getIndex(): SearchEntry<StudyItem>[];
+  onQueryChange(query: string): void;
+};
+
+export const SearchResults = memo(function SearchResults({
+  query,
+  getIndex,
+  onQueryChange,
+}: Props): ReactElement {
+  const matches = useMemo(() => searchEntries(getIndex(), query), [getIndex, query]);
+  const [term, setTerm] = useState<GlossaryTerm>();
+  useAnnouncement(formatCount(matches.length, 'result'));
+  return (
+    <>
+      <CardList
+        items={matches}
+        getKey={({ entry: { item } }) => `${'term' in item ? 'term' : 'note'}/${item.id}`}
+        renderItem={match => (
+          <ResultRow item={match.entry.item} excerpt={getExcerpt(match)} onTermPress={setTerm} />
+        )}
+        empty={
+          <EmptyState
+            isCompact
+            title="Nothing found"
+            message="Check the spelling, or try a shorter word or a formula such as CO2."
+            actionLabel="Show all topics"
+            onAction={() => onQueryChange('')}
+          />
+        }
+      />
+      {term && <TermSheet term={term} linksToTopic onClose={() => setTerm(undefined)} />}
+    </>
+  );
+});

@@ -1,0 +1,58 @@
+import { memo, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import { TopicRow } from '../../components/TopicRow';
+import { TopicsByPaper } from '../../components/TopicsByPaper';
+import { useLayout } from '../../components/useLayout';
+import { isInCourse } from '../../helpers/course/isInCourse';
+import { describeMastery } from '../../helpers/progress/mastery';
+import { formatCount } from '../../helpers/text/formatCount';
+import { useContent } from '../../providers/ContentProvider';
+import { useAppSelector } from '../../providers/StoreProvider';
+import { useAppNavigation } from '../../providers/useAppNavigation';
+import { selectCourseLevel } from '../../store/selectors';
+import { SPACING } from '../../theme/metrics';
+
+export const TopicBrowser = memo(function TopicBrowser(): ReactElement {
+  const navigation = useAppNavigation();
+  const { topics, listNotes } = useContent();
+  const { columnStyle } = useLayout(true);
+  const level = useAppSelector(selectCourseLevel);
+  const masteryByTopic = useAppSelector(state => state.mastery.topics);
+  const notes = listNotes().filter(note => note.kind === 'note' && isInCourse(note, level));
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={[columnStyle, styles.content]}
+    >
+      <ChipRow>
+        <Chip
+          label="Bookmarks"
+          icon="star"
+          iconColour="star"
+          onPress={() => navigation.navigate('Bookmarks')}
+        />
+        <Chip label="Glossary" onPress={() => navigation.navigate('Glossary')} />
+        <Chip label="Exam Skills" onPress={() => navigation.navigate('ExamSkills')} />
+      </ChipRow>
+      <TopicsByPaper
+        topics={topics}
+        renderTopic={topic => (
+          <TopicRow
+            key={topic.id}
+            topic={topic}
+            mastery={masteryByTopic[topic.id]}
+            subtitle={`${formatCount(notes.filter(note => note.topicId === topic.id).length, 'note')} · ${describeMastery(masteryByTopic[topic.id]).toLowerCase()}`}
+            onPress={() => navigation.navigate('Topic', { topicId: topic.id })}
+          />
+        )}
+      />
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.xxl },
+});

@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { ChoiceChips } from '../../components/ChoiceChips';
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { TopicHeading } from '../../components/TopicHeading';
+import { useContent } from '../../providers/ContentProvider';
+import { useAppSelector } from '../../providers/StoreProvider';
+import type { ScreenProps } from '../../types/routes';
+import {
+  DefinitionsSection,
+  EquationsSection,
+  NotesSection,
+  PracticalsSection,
+  SymbolsSection,
+} from './TopicSections';
+
+const SECTIONS = {
+  Notes: NotesSection,
+  'Key equations': EquationsSection,
+  Definitions: DefinitionsSection,
+  'Symbols and units': SymbolsSection,
+  'Required practicals': PracticalsSection,
+};
+
+type SectionName = keyof typeof SECTIONS;
+
+const SECTION_CHOICES = (Object.keys(SECTIONS) as SectionName[]).map(name => ({
+  value: name,
+  label: name,
+}));
+
+export function TopicScreen({ navigation, route }: ScreenProps<'Topic'>): ReactElement {
+  const { topicId } = route.params;
+  const topic = useContent().getTopic(topicId);
+  const mastery = useAppSelector(state => state.mastery.topics[topicId]);
+  const [sectionName, setSectionName] = useState<SectionName>('Notes');
+  const SectionContent = SECTIONS[sectionName];
+  return (
+    <Screen
+      header={<Header onBack={navigation.goBack} />}
+      footer={
+        <Button
+          label="Quiz this topic"
+          onPress={() => navigation.navigate('QuizSetup', { topicId })}
+        />
+      }
+    >
+      <TopicHeading topic={topic} mastery={mastery} />
+      <Text colour="textMuted">{topic.summary}</Text>
+      <ChoiceChips
+        label="Section"
+        layout="scroll"
+        choices={SECTION_CHOICES}
+        value={sectionName}
+        onChange={setSectionName}
+      />
+      <SectionContent topic={topic} />
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { COACH_APPEARANCE } from '../../components/coachAppearance';
+import { IconTile } from '../../components/IconTile';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { TwoPanes } from '../../components/TwoPanes';
+import { useAppNavigation } from '../../providers/useAppNavigation';
+import { coachIdSchema, type CoachId } from '../../types/coachSetup';
+
+const COACH_SUMMARIES: Record<CoachId, string> = {
+  moles: 'Mass, Mᵣ, reacting masses and limiting reactants',
+  concentration: 'Solutions and titrations, step by step',
+  gasVolume: 'Volumes of gas at room temperature',
+  balancing: 'Any equation, with hints when you’re stuck',
+  rates: 'See why reactions speed up',
+  energy: 'Bond energies and reaction profiles',
+};
+
+export function ToolsScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Screen isTab hasTwoPanes>
+      <Text role="heading" preset="title">
+        Tools
+      </Text>
+      <TwoPanes
+        first={
+          <Section title="Coaches" isMinor>
+            <ListCard>
+              {coachIdSchema.options.map(coach => {
+                const { title, icon, colour } = COACH_APPEARANCE[coach];
+                return (
+                  <ListRow
+                    key={coach}
+                    title={title}
+                    subtitle={COACH_SUMMARIES[coach]}
+                    leading={<IconTile icon={icon} colour={colour} size={50} />}
+                    onPress={() => navigation.navigate('Coach', { coach })}
+                  />
+                );
+              })}
+            </ListCard>
+          </Section>
+        }
+        second={
+          <Section title="Reference" isMinor>
+            <ListCard>
+              <ListRow
+                title="Periodic table"
+                subtitle="As printed in the exam, with an Mᵣ calculator"
+                leading={<IconTile icon="periodic-table" colour="pink" size={50} />}
+                onPress={() => navigation.navigate('PeriodicTable', { isExamMode: false })}
+              />
+            </ListCard>
+          </Section>
+        }
+      />
+    </Screen>
+  );
+}

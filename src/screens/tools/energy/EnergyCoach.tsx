@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import type { CoachId, CoachSetup } from '../../../types/coachSetup';
+import { CoachHeader } from '../CoachHeader';
+
+export function EnergyCoach({
+  coach = 'moles',
+}: {
+  coach?: CoachId;
+  setup?: CoachSetup;
+}): ReactElement {
+  return <CoachHeader coach={coach} />;
+}
