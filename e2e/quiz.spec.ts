@@ -1,5 +1,12 @@
 import { expect } from '@playwright/test';
-import { openPreview, playQuestions, pressControl } from './support/previewActions';
+import {
+  content,
+  enterAnswer,
+  getShownQuestion,
+  openPreview,
+  playQuestions,
+  pressControl,
+} from './support/previewActions';
 import { test } from './support/previewTest';
 
 test('a learner reads a note, takes a quiz, retries a mistake and keeps the XP after a reload', async ({
@@ -24,4 +31,34 @@ test('a learner reads a note, takes a quiz, retries a mistake and keeps the XP a
 
   await page.reload();
   await expect(page.getByRole('button', { name: '45 XP' })).toBeVisible();
+});
+
+test('a learner drags an item of an ordering question to the end', async ({ page }) => {
+  const { noteId } = content
+    .listQuestionSummaries()
+    .find(({ id }) => content.getQuestion(id)?.type === 'ordering');
+  await openPreview(page);
+  await pressControl(page, 'Study', 'tab');
+  await page.getByLabel('Search notes').fill(content.getNote(noteId).title);
+  await page
+    .getByRole('button', { name: content.getNote(noteId).title })
+    .first()
+    .click();
+  await pressControl(page, 'Try a question');
+  while ((await getShownQuestion(page)).type !== 'ordering') {
+    await enterAnswer(page, true);
+    await pressControl(page, /^Check$/);
+    await pressControl(page, 'Try another');
+  }
+  const tiles = page.getByRole('checkbox');
+  const firstItem = (await tiles.first().getAttribute('aria-label')).slice('1: '.length);
+  const handle = page.getByTestId('drag-handle-0');
+
+  await handle.hover();
+  await page.mouse.down();
+  const { x, y } = await handle.boundingBox();
+  await page.mouse.move(x + 20, y + 500, { steps: 12 });
+  await page.mouse.up();
+
+  await expect(tiles.last()).toHaveAccessibleName(`${await tiles.count()}: ${firstItem}`);
 });

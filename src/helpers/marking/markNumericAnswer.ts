@@ -1,9 +1,11 @@
 import type { NumericAnswer } from '../../types/answers';
 import type { Marking, Mistake, NumericAnswerKey } from '../../types/marking';
+import { countSignificantFigures } from '../numbers/rounding';
 import { convertUnit } from '../units/convertUnit';
 import { listUnitChoices } from '../units/listUnitChoices';
 import { diagnoseValue } from './diagnoseValue';
 import { isMatchingValue } from './isMatchingValue';
+import { isRoundedFrom } from './isRoundedFrom';
 
 function convertToKeyUnit(
   key: NumericAnswerKey,
@@ -16,8 +18,14 @@ function convertToKeyUnit(
 }
 
 function findAnticipatedError(key: NumericAnswerKey, value: number): Mistake | undefined {
+  // A wrong method can give an inexact value where the key is exact, and the learner then rounds it.
+  const isRecognisable = countSignificantFigures(value) >= 2 && !isRoundedFrom(value, key.correct);
   const [closestError] = (key.anticipatedErrors ?? [])
-    .filter(error => isMatchingValue(key, value, error.value))
+    .filter(
+      error =>
+        isMatchingValue(key, value, error.value) ||
+        (isRecognisable && isRoundedFrom(value, error.value)),
+    )
     .sort((left, right) => Math.abs(left.value - value) - Math.abs(right.value - value));
   return closestError && { kind: 'anticipatedError', feedback: closestError.feedback };
 }

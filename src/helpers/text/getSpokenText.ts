@@ -1,5 +1,5 @@
 const NOTATION_PATTERN = /[₀-₉ₙᵣ²³¹⁰⁴-⁹⁺⁻→⇌Δ≡]|\/mol|\((?:aq|[slg])\)|[A-Z][a-z]?[A-Z][a-z]/;
-const FORMULA_PATTERN = /(?:[A-Z][a-z]?|[₀-₉ₙ₊()])+(?![a-z])/g;
+const FORMULA_PATTERN = /\d*(?:[A-Z][a-z]?|[₀-₉ₙ₊()])+(?![a-z])[²³⁴⁺⁻]*/g;
 const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const SUBSCRIPTS = '₀₁₂₃₄₅₆₇₈₉';
 
@@ -31,7 +31,7 @@ function convertDigits(text: string, digits: string): string {
 
 /** Spells a formula symbol by symbol. Words and acronyms such as "In" and "XP" are left alone. */
 function spellFormula(text: string): string {
-  if (!/[₀-₉ₙ]|[a-z].*[A-Z]|[A-Z].*[A-Z][a-z]/.test(text)) {
+  if (!/[₀-₉ₙ⁺⁻]|^\d+[A-Z]|[a-z].*[A-Z]|[A-Z].*[A-Z][a-z]/.test(text)) {
     return text;
   }
   return text

@@ -1,0 +1,20 @@
+import { playAttempt } from '../../dev/samples/playAttempt';
+import { startQuiz } from '../../src/store/startThunks';
+
+export function startTopicQuiz(store, length, topicId = 'energy') {
+  store.dispatch(startQuiz({ kind: 'topic', topicId }, { topicId }, length));
+}
+
+/** Plays a whole-topic quiz with one question for each of `results`, and returns the attempt. */
+export function playTopicQuiz(store, results, topicId = 'energy') {
+  startTopicQuiz(store, results.length, topicId);
+  return store.dispatch(playAttempt('quiz', results));
+}
+
+/** The stored slices, without redux-persist's markers. */
+export function getLearnerData(store) {
+  const { storageStatus, ...slices } = store.getState();
+  return Object.fromEntries(
+    Object.entries(slices).map(([name, { _persist, ...slice }]) => [name, slice]),
+  );
+}
