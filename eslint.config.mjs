@@ -28,6 +28,7 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
+  { files: ['scripts/benchmark/pageProbes.js'], languageOptions: { globals: globals.browser } },
   {
     files: ['{src,dev,scripts}/**/*.{ts,tsx}'],
     rules: {

@@ -1,9 +1,6 @@
-import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { chromium, type Page } from '@playwright/test';
-import { build, preview, type InlineConfig } from 'vite';
-import { findChromium } from './findChromium';
+import type { Page } from '@playwright/test';
+import { runWithPreview, type Preview } from './runWithPreview';
 
 const OUTPUT_DIRECTORY = 'screenshots/figures';
 const VIEWPORT = { width: 1920, height: 1080 };
@@ -25,28 +22,17 @@ async function captureSheets(page: Page, url: string, filePrefix: string): Promi
 }
 
 async function captureGallery(
-  config: InlineConfig,
+  { browser, baseURL }: Preview,
   selectors: string[],
   width: string,
 ): Promise<void> {
-  const server = await preview(config);
-  try {
-    const browser = await chromium.launch({ executablePath: findChromium() });
-    try {
-      const page = await browser.newPage({ viewport: VIEWPORT });
-      page.on('pageerror', error => console.error(error));
-      for (const show of selectors) {
-        for (const theme of ['light', 'dark']) {
-          const query = new URLSearchParams({ show, theme, width });
-          const url = `${server.resolvedUrls?.local[0]}gallery.html?${query}`;
-          await captureSheets(page, url, `${OUTPUT_DIRECTORY}/${show}-${theme}`);
-        }
-      }
-    } finally {
-      await browser.close();
+  const page = await browser.newPage({ viewport: VIEWPORT });
+  page.on('pageerror', error => console.error(error));
+  for (const show of selectors) {
+    for (const theme of ['light', 'dark']) {
+      const url = `${baseURL}gallery.html?${new URLSearchParams({ show, theme, width })}`;
+      await captureSheets(page, url, `${OUTPUT_DIRECTORY}/${show}-${theme}`);
     }
-  } finally {
-    await server.close();
   }
 }
 
@@ -58,21 +44,10 @@ async function captureFigures(): Promise<void> {
   if (positionals.length === 0) {
     throw new Error(USAGE);
   }
-  mkdirSync('build', { recursive: true });
-  // A directory and a port of its own let several captures run at once.
-  const outDir = mkdtempSync(path.resolve('build/gallery-'));
-  const config: InlineConfig = {
-    configFile: 'vite.config.mts',
-    logLevel: 'error',
-    build: { outDir, rolldownOptions: { input: path.resolve('dev/gallery.html') } },
-    preview: { port: 0 },
-  };
-  try {
-    await build(config);
-    await captureGallery(config, positionals, values.width);
-  } finally {
-    rmSync(outDir, { recursive: true });
-  }
+  await runWithPreview(
+    preview => captureGallery(preview, positionals, values.width),
+    'dev/gallery.html',
+  );
 }
 
 captureFigures().catch((error: unknown) => {

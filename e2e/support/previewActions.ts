@@ -68,7 +68,7 @@ export async function enterAnswer(page: Page, isCorrect: boolean): Promise<void>
   } else if (Array.isArray(answer)) {
     await arrangeItems(page, answer);
   } else {
-    await page.getByLabel('Your answer').fill(String(answer.value));
+    await page.getByRole('textbox', { name: 'Your answer' }).fill(String(answer.value));
     if (answer.unit) {
       await pressControl(page, /^Unit:/);
       await page
