@@ -21,7 +21,6 @@ function getLocalTime(timestamp) {
 }
 
 beforeEach(() => jest.clearAllMocks());
-afterEach(() => jest.useRealTimers());
 
 it('stores rows in the limewater database', async () => {
   await services.storage.setMany({ key: 'value' });
@@ -126,7 +125,7 @@ if (Platform.OS === 'android') {
     });
 
     it('shows a time that a clock change skips today', () => {
-      jest.useFakeTimers({ now: new Date('2027-03-28T12:00') });
+      jest.setSystemTime(new Date('2027-03-28T12:00'));
 
       render(<TimePicker {...pickerProps} time="01:30" />);
 

@@ -15,7 +15,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   scheduledDates = new Map();
   notifee.createTriggerNotification.mockImplementation(async ({ id }, { timestamp }) => {
-    await new Promise(resolve => setImmediate(resolve));
+    await Promise.resolve();
     scheduledDates.set(id, new Date(timestamp));
   });
   notifee.cancelTriggerNotifications.mockImplementation(async () => scheduledDates.clear());
