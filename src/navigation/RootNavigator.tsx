@@ -4,12 +4,26 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useServices } from '../providers/ServicesProvider';
 import { useAppStore } from '../providers/StoreProvider';
 import { CoachScreen } from '../screens/tools/CoachScreen';
+import { PeriodicTableScreen } from '../screens/tools/periodicTable/PeriodicTableScreen';
+import { ChecklistScreen } from '../screens/practice/ChecklistScreen';
+import { ClassCodeScreen } from '../screens/practice/ClassCodeScreen';
+import { CreateClassCodeScreen } from '../screens/practice/CreateClassCodeScreen';
+import { EnterClassCodeScreen } from '../screens/practice/EnterClassCodeScreen';
 import { QuizSetupScreen } from '../screens/practice/QuizSetupScreen';
+import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { AnswerReviewScreen } from '../screens/quiz/AnswerReviewScreen';
 import { PlayerScreen } from '../screens/quiz/PlayerScreen';
 import { ResultScreen } from '../screens/quiz/ResultScreen';
 import { SingleQuestionScreen } from '../screens/quiz/SingleQuestionScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { MyCourseScreen } from '../screens/settings/MyCourseScreen';
+import { WrittenAnswerScreen } from '../screens/quiz/written/WrittenAnswerScreen';
+import { WrittenQuestionsScreen } from '../screens/quiz/written/WrittenQuestionsScreen';
 import { BookmarksScreen } from '../screens/study/BookmarksScreen';
+import { ExamSkillScreen } from '../screens/study/examSkills/ExamSkillScreen';
+import { ExamSkillsScreen } from '../screens/study/examSkills/ExamSkillsScreen';
+import { GlossaryScreen } from '../screens/study/glossary/GlossaryScreen';
 import { NoteScreen } from '../screens/study/NoteScreen';
 import { TopicScreen } from '../screens/study/TopicScreen';
 import { useTheme } from '../theme/theme';
@@ -48,12 +62,26 @@ export function RootNavigator({ resumesQuiz }: { resumesQuiz: boolean }): ReactE
         <Stack.Screen name="Topic" component={TopicScreen} />
         <Stack.Screen name="Note" component={NoteScreen} />
         <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
+        <Stack.Screen name="Glossary" component={GlossaryScreen} />
+        <Stack.Screen name="ExamSkills" component={ExamSkillsScreen} />
+        <Stack.Screen name="ExamSkill" component={ExamSkillScreen} />
+        <Stack.Screen name="WrittenQuestions" component={WrittenQuestionsScreen} />
+        <Stack.Screen name="WrittenAnswer" component={WrittenAnswerScreen} />
         <Stack.Screen name="QuizSetup" component={QuizSetupScreen} />
+        <Stack.Screen name="Checklist" component={ChecklistScreen} />
+        <Stack.Screen name="CreateClassCode" component={CreateClassCodeScreen} />
+        <Stack.Screen name="ClassCode" component={ClassCodeScreen} />
+        <Stack.Screen name="EnterClassCode" component={EnterClassCodeScreen} />
+        <Stack.Screen name="MyCourse" component={MyCourseScreen} />
         <Stack.Screen name="Player" component={PlayerScreen} />
         <Stack.Screen name="SingleQuestion" component={SingleQuestionScreen} />
         <Stack.Screen name="Result" component={ResultScreen} />
         <Stack.Screen name="AnswerReview" component={AnswerReviewScreen} />
         <Stack.Screen name="Coach" component={CoachScreen} />
+        <Stack.Screen name="PeriodicTable" component={PeriodicTableScreen} />
+        <Stack.Screen name="Progress" component={ProgressScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { Callout } from '../../../components/Callout';
+import { Card } from '../../../components/Card';
+import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../components/useAnnouncement';
+import { hasNextMessage, type ShownHint } from '../../../helpers/coaches/balancing/balancingState';
+import { getPlainText } from '../../../helpers/notes/noteMarkup';
+import type { BalanceStatus } from '../../../types/chemistry';
+
+const STATUS_TITLES: Record<BalanceStatus, string> = {
+  unbalanced: 'Not balanced yet',
+  notLowestTerms: 'Balanced, but not in lowest terms',
+  balanced: 'Balanced',
+};
+
+type Props = {
+  status: BalanceStatus;
+  equationText: string;
+  shownHint: ShownHint | undefined;
+  onApplyHint(): void;
+};
+
+export function BalancingFeedback({
+  status,
+  equationText,
+  shownHint,
+  onApplyHint,
+}: Props): ReactElement {
+  const title = STATUS_TITLES[status];
+  const hintMessage = shownHint?.messages[shownHint.messageIndex];
+  useAnnouncement(hintMessage ? getPlainText(hintMessage) : title);
+
+  if (shownHint) {
+    const { hint, messages, messageIndex } = shownHint;
+    return (
+      <Callout
+        tone="tip"
+        title={`Hint ${messageIndex + 1} of ${messages.length}`}
+        message={hintMessage}
+      >
+        {!hasNextMessage(shownHint) && hint.kind !== 'severalSolutions' && (
+          <ChipRow>
+            <Chip label="Make this change" icon="auto-fix" onPress={onApplyHint} />
+          </ChipRow>
+        )}
+      </Callout>
+    );
+  }
+  switch (status) {
+    case 'unbalanced':
+      return (
+        <Callout
+          tone="neutral"
+          icon="scale-unbalanced"
+          title={title}
+          message="Change the numbers until every row matches."
+        />
+      );
+    case 'notLowestTerms':
+      return (
+        <Callout
+          tone="warning"
+          title={title}
+          message="Every row matches. Now divide all the numbers by the factor they share."
+        />
+      );
+    case 'balanced':
+      return (
+        <Card colour="hero">
+          <Row gap="xs">
+            <Icon name="check-circle" colour="accent" size={20} />
+            <Text preset="label" colour="accent">
+              {title}
+            </Text>
+          </Row>
+          <Text preset="equation" colour="onHero">
+            {equationText}
+          </Text>
+          <Text preset="secondary" colour="onHeroMuted">
+            Every row matches, with the smallest whole numbers.
+          </Text>
+        </Card>
+      );
+  }
+}

@@ -1,0 +1,85 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import { useLayout } from '../../../components/useLayout';
+import { MAX_COEFFICIENT } from '../../../helpers/coaches/balancing/analyseEquation';
+import { getSpokenText } from '../../../helpers/text/getSpokenText';
+import { RADII, SPACING } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/theme';
+
+type Props = {
+  speciesIndex: number;
+  /** The plus sign or arrow before the species. */
+  operator: string | undefined;
+  formula: string;
+  value: number;
+  isHighlighted: boolean;
+  onStep(speciesIndex: number, increment: number): void;
+};
+
+export const CoefficientStepper = memo(function CoefficientStepper({
+  speciesIndex,
+  operator,
+  formula,
+  value,
+  isHighlighted,
+  onStep,
+}: Props): ReactElement {
+  const { colours } = useTheme();
+  const { isNarrow } = useLayout();
+  const spokenFormula = getSpokenText(formula) ?? formula;
+  const preset = isNarrow ? 'label' : 'equation';
+  return (
+    <View style={styles.term}>
+      {operator && (
+        <Text preset={preset} colour="textMuted" style={styles.operator}>
+          {operator}
+        </Text>
+      )}
+      <View style={styles.species}>
+        <View
+          style={[
+            styles.control,
+            !isNarrow && styles.roomyControl,
+            isHighlighted
+              ? { backgroundColor: colours.selected, borderColor: colours.primary }
+              : { backgroundColor: colours.surface, borderColor: colours.border },
+          ]}
+        >
+          <IconButton
+            icon="plus"
+            label={`Increase ${spokenFormula}`}
+            colour="textMuted"
+            isDisabled={value === MAX_COEFFICIENT}
+            onPress={() => onStep(speciesIndex, 1)}
+          />
+          <Text
+            preset="subtitle"
+            colour="primary"
+            aria-label={`${value} in front of ${spokenFormula}`}
+            aria-live="polite"
+          >
+            {value}
+          </Text>
+          <IconButton
+            icon="minus"
+            label={`Decrease ${spokenFormula}`}
+            colour="textMuted"
+            isDisabled={value === 1}
+            onPress={() => onStep(speciesIndex, -1)}
+          />
+        </View>
+        <Text preset={preset}>{formula}</Text>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  term: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%' },
+  operator: { paddingHorizontal: 5 },
+  species: { flexShrink: 1, alignItems: 'center', gap: SPACING.xs },
+  control: { alignItems: 'center', borderWidth: 1, borderRadius: RADII.control },
+  roomyControl: { paddingHorizontal: 6 },
+});
