@@ -5,6 +5,7 @@ import { createContent } from '../src/content/createContent';
 import type { Content } from '../src/types/content';
 import { createPreviewServices } from './preview/createPreviewServices';
 import { muteNativeDriverNotice } from './preview/muteNativeDriverNotice';
+import { repeatNativeLoops } from './preview/repeatNativeLoops';
 import { PhoneInsets } from './preview/PhoneInsets';
 import './preview/preview.css';
 
@@ -34,4 +35,5 @@ async function startPreview(container: HTMLElement): Promise<void> {
 }
 
 muteNativeDriverNotice();
+repeatNativeLoops();
 void startPreview(document.getElementById('root') ?? document.body);

@@ -8,16 +8,21 @@ import { Row } from './Row';
 import { Stack } from './Stack';
 import { useRevealedSteps } from './useRevealedSteps';
 
-type Props = { working: Working; onTermPress?: (termId: string) => void };
+type Props = {
+  working: Working;
+  onTermPress?: (termId: string) => void;
+  /** Called by the tap that reveals the last step, in presentation mode. */
+  onRevealed?: () => void;
+};
 
 /** An explanation or worked example: its introduction, numbered steps and answer. */
 export function WorkingSteps({
   working: { introduction, steps, conclusion, answer },
   onTermPress,
+  onRevealed,
 }: Props): ReactElement {
-  const { visibleCount, isComplete, revealNextStep } = useRevealedSteps(
-    steps.length + (answer ? 1 : 0),
-  );
+  const stepCount = steps.length + (answer ? 1 : 0);
+  const { visibleCount, isComplete, revealNextStep } = useRevealedSteps(stepCount);
   const renderParagraph = (text: string): ReactElement => (
     <RichText key={text} onTermPress={onTermPress}>
       {text}
@@ -49,7 +54,12 @@ export function WorkingSteps({
           <Chip
             label={visibleCount < steps.length ? 'Show next step' : 'Show the answer'}
             icon="arrow-down"
-            onPress={revealNextStep}
+            onPress={() => {
+              revealNextStep();
+              if (visibleCount + 1 === stepCount) {
+                onRevealed?.();
+              }
+            }}
           />
         </ChipRow>
       )}

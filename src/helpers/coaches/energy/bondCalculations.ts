@@ -2,6 +2,7 @@ import type {
   BondCount,
   BondCounts,
   BondEnergies,
+  BondSolution,
   EnergyClassification,
 } from '../../../types/energy';
 import { createDecimal, removeResidue } from '../../numbers/rounding';
@@ -22,6 +23,16 @@ export function subtractEnergies(minuend: number, subtrahend: number): number {
 export function sumBondEnergies(counts: readonly BondCount[], energies: BondEnergies): number {
   return removeResidue(
     counts.reduce((total, { bond, count }) => total + count * getBondEnergy(bond, energies), 0),
+  );
+}
+
+export function sumKnownEnergies(
+  counts: readonly BondCount[],
+  { energies, unknownBond }: BondSolution,
+): number {
+  return sumBondEnergies(
+    counts.filter(({ bond }) => bond !== unknownBond),
+    energies,
   );
 }
 

@@ -1,12 +1,28 @@
-import type { ReactElement } from 'react';
-import type { CoachId, CoachSetup } from '../../../types/coachSetup';
-import { CoachHeader } from '../CoachHeader';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { createEnergySetup } from '../../../helpers/coaches/energy/energySetup';
+import type { CoachSetup } from '../../../types/coachSetup';
+import { EnergyFormPage } from './EnergyFormPage';
+import { EnergyResultPage } from './EnergyResultPage';
+import { useEnergyEditor } from './useEnergyEditor';
 
-export function EnergyCoach({
-  coach = 'moles',
-}: {
-  coach?: CoachId;
-  setup?: CoachSetup;
-}): ReactElement {
-  return <CoachHeader coach={coach} />;
+export function EnergyCoach({ setup }: { setup?: CoachSetup }): ReactElement {
+  const editor = useEnergyEditor(setup);
+  const [isCalculated, setIsCalculated] = useState(editor.solution !== undefined);
+
+  function showResult(): void {
+    Keyboard.dismiss();
+    editor.setActiveName(undefined);
+    setIsCalculated(true);
+  }
+
+  return isCalculated && editor.solution ? (
+    <EnergyResultPage
+      solution={editor.solution}
+      setup={createEnergySetup(editor.form)}
+      onEdit={() => setIsCalculated(false)}
+    />
+  ) : (
+    <EnergyFormPage editor={editor} onCalculate={showResult} />
+  );
 }

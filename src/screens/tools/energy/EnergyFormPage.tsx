@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../../components/Button';
+import { ChoiceChips, type Choice } from '../../../components/ChoiceChips';
+import { NumberKeys } from '../../../components/NumberKeys';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { TwoPanes } from '../../../components/TwoPanes';
+import type { EnergyForm, EnergyRoute } from '../../../types/energy';
+import { CoachHeader } from '../CoachHeader';
+import { CoachStep } from '../CoachStep';
+import { BondList } from './BondList';
+import { EnergyValueField } from './EnergyValueField';
+import { ReactionPicker } from './ReactionPicker';
+import { UnknownBondFields } from './UnknownBondFields';
+import type { EnergyEditor } from './useEnergyEditor';
+
+const ROUTES: Choice<EnergyRoute>[] = [
+  { value: 'bondEnergies', label: 'Bond energies' },
+  { value: 'energyLevels', label: 'Energy levels' },
+];
+const ROUTE_RULES: Record<EnergyRoute, string> = {
+  bondEnergies: 'ΔH = bonds broken − bonds made',
+  energyLevels: 'ΔH = products − reactants',
+};
+const UNKNOWNS: Choice<EnergyForm['unknown']>[] = [
+  { value: 'energyChange', label: 'Energy change' },
+  { value: 'bondEnergy', label: 'A bond energy' },
+];
+
+type Props = { editor: EnergyEditor; onCalculate(): void };
+
+export function EnergyFormPage({ editor, onCalculate }: Props): ReactElement {
+  const { form, setForm, activeName } = editor;
+  const hasBonds = form.route === 'bondEnergies';
+  const footer = (
+    <>
+      {activeName && (
+        <NumberKeys
+          text={form.texts[activeName] ?? ''}
+          onTextChange={text => editor.setText(activeName, text)}
+        />
+      )}
+      <Button label="Calculate" isDisabled={!editor.solution} onPress={onCalculate} />
+    </>
+  );
+  return (
+    <Screen hasTwoPanes header={<CoachHeader coach="energy" />} footer={footer}>
+      <TwoPanes
+        first={
+          <>
+            <CoachStep number={1} title="What are you given?">
+              <ChoiceChips
+                label="What are you given?"
+                layout="fill"
+                choices={ROUTES}
+                value={form.route}
+                onChange={route => setForm({ ...form, route })}
+              />
+              <Text preset="secondary" colour="textMuted">
+                {ROUTE_RULES[form.route]}
+              </Text>
+            </CoachStep>
+            {hasBonds && (
+              <CoachStep number={2} title="What are you finding?">
+                <ChoiceChips
+                  label="What are you finding?"
+                  layout="fill"
+                  choices={UNKNOWNS}
+                  value={form.unknown}
+                  onChange={unknown => setForm({ ...form, unknown })}
+                />
+              </CoachStep>
+            )}
+          </>
+        }
+        second={
+          <CoachStep number={hasBonds ? 3 : 2} title="What do you know?">
+            {hasBonds ? (
+              <>
+                <ReactionPicker editor={editor} />
+                <BondList editor={editor} side="broken" />
+                <BondList editor={editor} side="made" />
+                {form.unknown === 'bondEnergy' && <UnknownBondFields editor={editor} />}
+              </>
+            ) : (
+              <>
+                <EnergyValueField
+                  editor={editor}
+                  name="reactantsEnergy"
+                  label="Energy of the reactants"
+                />
+                <EnergyValueField
+                  editor={editor}
+                  name="productsEnergy"
+                  label="Energy of the products"
+                />
+              </>
+            )}
+            <EnergyValueField
+              editor={editor}
+              name="activationEnergy"
+              label="Activation energy (optional)"
+              hint={`The rise from the reactants to the peak.${hasBonds ? ' It is not the total for bonds broken.' : ''}`}
+            />
+          </CoachStep>
+        }
+      />
+    </Screen>
+  );
+}
