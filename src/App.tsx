@@ -4,6 +4,7 @@ import { ErrorBoundary } from './components/ErrorBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ContentProvider } from './providers/ContentProvider';
 import { CurrentDateProvider } from './providers/CurrentDateProvider';
+import { ReminderProvider } from './providers/ReminderProvider';
 import { ServicesProvider } from './providers/ServicesProvider';
 import { StoreProvider } from './providers/StoreProvider';
 import { ThemeProvider } from './providers/ThemeProvider';
@@ -24,15 +25,17 @@ export function App({ services, content }: Props): ReactElement {
           <StoreProvider fallback={<LoadingScreen />}>
             <ThemeProvider>
               <CurrentDateProvider>
-                <ErrorBoundary
-                  key={recoveryCount}
-                  fallback={
-                    <RecoveryScreen onRecover={() => setRecoveryCount(recoveryCount + 1)} />
-                  }
-                >
-                  {/* The quiz may be what failed, so recovery starts from Home. */}
-                  <RootNavigator resumesQuiz={recoveryCount === 0} />
-                </ErrorBoundary>
+                <ReminderProvider>
+                  <ErrorBoundary
+                    key={recoveryCount}
+                    fallback={
+                      <RecoveryScreen onRecover={() => setRecoveryCount(recoveryCount + 1)} />
+                    }
+                  >
+                    {/* The quiz may be what failed, so recovery starts from Home. */}
+                    <RootNavigator resumesQuiz={recoveryCount === 0} />
+                  </ErrorBoundary>
+                </ReminderProvider>
               </CurrentDateProvider>
             </ThemeProvider>
           </StoreProvider>

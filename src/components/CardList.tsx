@@ -9,7 +9,7 @@ type Props<Item> = {
   /** Scrolls with the list, above it. */
   header?: ReactElement;
   footer?: ReactElement;
-  empty: ReactElement;
+  empty?: ReactElement;
   getKey(item: Item): string;
   renderItem(item: Item): ReactElement;
 };

@@ -8,11 +8,13 @@ import { ToolsScreen } from '../screens/tools/ToolsScreen';
 import type { TabRoutes } from '../types/routes';
 import { TabBar } from './TabBar';
 import { useAttemptExpiry } from './useAttemptExpiry';
+import { useReminderPress } from './useReminderPress';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
   useAttemptExpiry();
+  useReminderPress();
   return (
     <Tabs.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Home" component={HomeScreen} />

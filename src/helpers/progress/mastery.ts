@@ -1,6 +1,6 @@
 import type { TopicMastery } from '../../types/learnerData';
 
-const MIN_ANSWER_COUNT = 5;
+export const MIN_ANSWER_COUNT = 5;
 
 export function calculateScorePct(correctCount: number, totalCount: number): number {
   return totalCount === 0 ? 0 : Math.round((correctCount * 100) / totalCount);

@@ -1,17 +1,30 @@
 import type { ReactElement } from 'react';
-import { ChallengeCard } from '../../components/ChallengeCard';
+import { PendingQuizCard } from '../../components/PendingQuizCard';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useTodaysChallenge } from '../../providers/useTodaysChallenge';
+import { useCurrentDate } from '../../providers/CurrentDateProvider';
+import { useAppSelector } from '../../providers/StoreProvider';
+import { usePendingQuiz } from '../../providers/usePendingQuiz';
+import { selectChallengeStatus } from '../../store/selectors';
+import { CompletedChallenge } from './CompletedChallenge';
+import { PendingChallenge } from './PendingChallenge';
+
+/** A pressed reminder leaves a quiz unfinished and opens this tab, so the way back is here. */
+function UnfinishedQuiz(): ReactElement | null {
+  const pendingQuiz = usePendingQuiz();
+  return pendingQuiz.hasUnfinishedQuiz ? <PendingQuizCard {...pendingQuiz} /> : null;
+}
 
 export function ChallengeScreen(): ReactElement {
-  const { status, answerCount, goToChallenge } = useTodaysChallenge();
+  const today = useCurrentDate();
+  const isDone = useAppSelector(state => selectChallengeStatus(state, today) === 'done');
   return (
-    <Screen isTab>
+    <Screen isTab hasTwoPanes>
       <Text role="heading" preset="title">
         Challenge
       </Text>
-      <ChallengeCard status={status} answerCount={answerCount} onPress={goToChallenge} />
+      <UnfinishedQuiz />
+      {isDone ? <CompletedChallenge /> : <PendingChallenge />}
     </Screen>
   );
 }

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { ChallengeCard } from '../../components/ChallengeCard';
-import { PendingQuizCard } from '../../components/PendingQuizCard';
 import { Screen } from '../../components/Screen';
 import { TwoPanes } from '../../components/TwoPanes';
-import { usePendingQuiz } from '../../providers/usePendingQuiz';
 import { useTodaysChallenge } from '../../providers/useTodaysChallenge';
 import { useTheme } from '../../theme/theme';
 import { CoachTiles } from './CoachTiles';
+import { CoursePrompt } from './CoursePrompt';
 import { Greeting } from './Greeting';
+import { NextSteps } from './NextSteps';
 import { QuickLinks } from './QuickLinks';
+import { ReminderNotice } from './ReminderNotice';
 import { RewardChips } from './RewardChips';
 import { TopicShortcuts } from './TopicShortcuts';
 
@@ -19,22 +20,20 @@ function TodaysChallenge(): ReactElement {
   return <ChallengeCard status={status} answerCount={answerCount} onPress={goToChallenge} />;
 }
 
-function PendingQuiz(): ReactElement {
-  return <PendingQuizCard {...usePendingQuiz()} />;
-}
-
 export function HomeScreen(): ReactElement {
   const { isPresenting } = useTheme();
   return (
     <Screen isTab hasTwoPanes>
       <Greeting />
       {!isPresenting && <RewardChips />}
+      <ReminderNotice />
       <TwoPanes
         first={
           <>
             <TodaysChallenge />
-            <PendingQuiz />
+            <NextSteps />
             <QuickLinks />
+            <CoursePrompt />
             <CoachTiles />
           </>
         }

@@ -51,7 +51,8 @@ export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>): Reac
   // Covers the close button, Android's back button and the iOS back swipe.
   usePreventRemove(true, ({ data: { action } }) => {
     const currentAttempt = store.getState().activeAttempts[slot];
-    if (!currentAttempt) {
+    // A pressed reminder resets the navigation, and leaves the attempt stored to be resumed.
+    if (!currentAttempt || action.type === 'RESET') {
       navigation.dispatch(action);
     } else if (isFullyAnswered(currentAttempt)) {
       showResult();

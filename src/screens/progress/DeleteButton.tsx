@@ -1,0 +1,36 @@
+import { useState, type ReactElement } from 'react';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { IconButton } from '../../components/IconButton';
+
+type Props = {
+  /** Names the entry for screen readers. */
+  entryName: string;
+  question: string;
+  consequence: string;
+  onDelete(): void;
+};
+
+/** Calls `onDelete` only after the learner confirms. */
+export function DeleteButton({ entryName, question, consequence, onDelete }: Props): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="trash-can-outline"
+        label={`Delete ${entryName}`}
+        colour="textMuted"
+        size={22}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={question}
+          message={consequence}
+          confirmLabel="Delete"
+          onConfirm={onDelete}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

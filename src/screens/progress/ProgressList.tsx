@@ -1,0 +1,109 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { CardList } from '../../components/CardList';
+import { ChoiceChips } from '../../components/ChoiceChips';
+import { EmptyState } from '../../components/EmptyState';
+import { ResetProgressButton } from '../../components/ResetProgressButton';
+import { Stack } from '../../components/Stack';
+import { formatCount } from '../../helpers/text/formatCount';
+import { useContent } from '../../providers/ContentProvider';
+import { useAppSelector } from '../../providers/StoreProvider';
+import { useAppNavigation } from '../../providers/useAppNavigation';
+import { useProgressReset } from '../../providers/useProgressReset';
+import { selectHistory } from '../../store/selectors';
+import { SPACING } from '../../theme/metrics';
+import type { FinishedAttempt } from '../../types/attempts';
+import type { Topic } from '../../types/course';
+import type { CoachSession } from '../../types/learnerData';
+import { AttemptRow } from './AttemptRow';
+import { MasteryRow } from './MasteryRow';
+import { WorkingRow } from './WorkingRow';
+
+const LIST_CHOICES = [
+  { value: 'history', label: 'Quiz history' },
+  { value: 'workings', label: 'Saved workings' },
+  { value: 'topics', label: 'Topics' },
+] as const;
+
+/** A list starts this short, so that years of history do not put the reset out of reach. */
+const COLLAPSED_ROW_COUNT = 10;
+
+type ListName = (typeof LIST_CHOICES)[number]['value'];
+type Entry = FinishedAttempt | CoachSession | Topic;
+
+function renderEntry(entry: Entry): ReactElement {
+  if ('source' in entry) {
+    return <AttemptRow attempt={entry} />;
+  }
+  return 'coach' in entry ? <WorkingRow session={entry} /> : <MasteryRow topic={entry} />;
+}
+
+/** One virtualised list serves all three choices, so switching keeps the scroll offset. */
+export function ProgressList({ header }: { header: ReactNode }): ReactElement {
+  const navigation = useAppNavigation();
+  const resetProgress = useProgressReset();
+  const { topics } = useContent();
+  const history = useAppSelector(selectHistory);
+  const workings = useAppSelector(state => state.coachSessions.items);
+  const [listName, setListName] = useState<ListName>('history');
+  const [expandedListName, setExpandedListName] = useState<ListName>();
+  const entries = { history, workings, topics }[listName];
+  const isCollapsed = listName !== expandedListName && entries.length > COLLAPSED_ROW_COUNT;
+
+  return (
+    <CardList<Entry>
+      items={isCollapsed ? entries.slice(0, COLLAPSED_ROW_COUNT) : entries}
+      getKey={entry => entry.id}
+      renderItem={renderEntry}
+      header={
+        <Stack gap="lg" style={styles.header}>
+          {header}
+          <ChoiceChips
+            label="List to show"
+            layout="fill"
+            choices={LIST_CHOICES}
+            value={listName}
+            onChange={setListName}
+          />
+        </Stack>
+      }
+      empty={
+        listName === 'history' ? (
+          <EmptyState
+            isCompact
+            title="No quizzes yet"
+            message="Every quiz and challenge you take is kept here, with its answers."
+            actionLabel="Take a quiz"
+            onAction={() => navigation.popTo('Tabs', { screen: 'Practice' })}
+          />
+        ) : (
+          <EmptyState
+            isCompact
+            title="No saved workings yet"
+            message="Tap Save working in any coach to keep a calculation here."
+            actionLabel="Open a coach"
+            onAction={() => navigation.popTo('Tabs', { screen: 'Tools' })}
+          />
+        )
+      }
+      footer={
+        <Stack gap="xxl" style={styles.footer}>
+          {isCollapsed && (
+            <Button
+              label={`Show all ${formatCount(entries.length)}`}
+              variant="secondary"
+              onPress={() => setExpandedListName(listName)}
+            />
+          )}
+          <ResetProgressButton onReset={resetProgress} />
+        </Stack>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginBottom: SPACING.md },
+  footer: { marginTop: SPACING.lg },
+});
