@@ -8,8 +8,7 @@ import type { Correction } from '../../types/chemistry';
 import type { Result } from '../../types/result';
 import { CorrectionChips } from './CorrectionChips';
 import { FormulaKeys } from './FormulaKeys';
-
-const ERROR_DELAY_MS = 900;
+import { useIsSettled } from './useIsSettled';
 
 export type NotationFieldProps = { label: string; text: string; onTextChange(text: string): void };
 
@@ -22,16 +21,6 @@ type Props = NotationFieldProps & {
   /** The parsed form of `text`, in Unicode. */
   reading: Result<string, NotationError>;
 };
-
-/** Whether `text` has stayed the same for `ERROR_DELAY_MS`. */
-function useIsSettled(text: string): boolean {
-  const [settledText, setSettledText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledText(text), ERROR_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settledText === text;
-}
 
 /** A field for chemical notation. It shows `FormulaKeys` from focus until the keyboard closes. */
 export function NotationField({
