@@ -9,9 +9,11 @@ import { formatEquation } from '../../../helpers/chemistry/formatEquation';
 import { getBalanceStatus } from '../../../helpers/chemistry/getBalanceStatus';
 import {
   applyHint,
+  hasNextMessage,
   showNextHint,
   stepCoefficient,
   type BalancingState,
+  type ShownHint,
 } from '../../../helpers/coaches/balancing/balancingState';
 import { useServices } from '../../../providers/ServicesProvider';
 import { useTheme } from '../../../theme/theme';
@@ -25,6 +27,13 @@ import { EquationNotices } from './EquationNotices';
 
 /** One element for every render, so that a stepper tap skips the header. */
 const HEADER = <CoachHeader coach="balancing" />;
+
+function getHintLabel(shownHint: ShownHint | undefined): string {
+  if (!shownHint) {
+    return 'Hint';
+  }
+  return hasNextMessage(shownHint) ? 'Next hint' : 'Repeat hint';
+}
 
 type Props = { initialState: BalancingState; onEdit(text: string): void };
 
@@ -72,11 +81,7 @@ export function BalancingWorkspace({ initialState, onEdit }: Props): ReactElemen
     analysis.kind === 'unsolvable' ? (
       <Button fills label="Fix equation" onPress={() => onEdit(equationText)} />
     ) : (
-      <Button
-        fills
-        label={shownHint ? 'Next hint' : 'Hint'}
-        onPress={() => setState(showNextHint)}
-      />
+      <Button fills label={getHintLabel(shownHint)} onPress={() => setState(showNextHint)} />
     );
 
   return (
@@ -115,7 +120,7 @@ export function BalancingWorkspace({ initialState, onEdit }: Props): ReactElemen
         second={
           <>
             <AtomTable equation={equation} coefficients={coefficients} />
-            {!isOverLimit && (
+            {!isOverLimit && analysis.kind !== 'unsolvable' && (
               <BalancingFeedback
                 status={status}
                 equationText={equationText}
@@ -123,7 +128,7 @@ export function BalancingWorkspace({ initialState, onEdit }: Props): ReactElemen
                 onApplyHint={() => setState(applyHint)}
               />
             )}
-            {status !== 'balanced' && <Row>{saveButton}</Row>}
+            {status !== 'balanced' && !shownHint && <Row>{saveButton}</Row>}
           </>
         }
       />

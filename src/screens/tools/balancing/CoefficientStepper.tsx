@@ -33,7 +33,7 @@ export const CoefficientStepper = memo(function CoefficientStepper({
   return (
     <View style={styles.term}>
       {operator && (
-        <Text preset={preset} colour="textMuted" style={styles.operator}>
+        <Text preset={preset} colour="textMuted" style={{ paddingHorizontal: isNarrow ? 3 : 5 }}>
           {operator}
         </Text>
       )}
@@ -78,7 +78,6 @@ export const CoefficientStepper = memo(function CoefficientStepper({
 
 const styles = StyleSheet.create({
   term: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%' },
-  operator: { paddingHorizontal: 5 },
   species: { flexShrink: 1, alignItems: 'center', gap: SPACING.xs },
   control: { alignItems: 'center', borderWidth: 1, borderRadius: RADII.control },
   roomyControl: { paddingHorizontal: 6 },

@@ -39,8 +39,8 @@ export const EquationNotices = memo(function EquationNotices({
         <>
           <Callout
             tone="neutral"
-            title={`This needs a number above ${MAX_COEFFICIENT}`}
-            message="That is more than you can set here, so here is how it balances."
+            title={`This needs more than ${MAX_COEFFICIENT}`}
+            message="One of its numbers is higher than you can set, so here is the working."
           />
           <Card>
             <WorkingSteps working={describeWorking(equation, analysis.solution)} />

@@ -15,7 +15,7 @@ import type { ChemicalElement } from '../../../types/elements';
 export const BASE_CELL_HEIGHT = 72;
 export const KIND_COLOURS: Record<ElementKind, ColourName> = {
   metal: 'blue',
-  nonMetal: 'green',
+  nonMetal: 'orange',
   synthetic: 'textMuted',
 };
 const GAP = 2;

@@ -55,7 +55,7 @@ export function TableGrid({ cellWidth, drawnColumnCount, onElementPress }: Props
         style={[
           styles.positioned,
           styles.key,
-          { left: cellWidth * 2.5, top: headingHeight + cellHeight, width: cellWidth * 3 },
+          { left: cellWidth * 2.25, top: headingHeight + cellHeight, width: cellWidth * 2.7 },
           { backgroundColor: colours.surfaceMuted },
         ]}
       >
