@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { formatCount } from '../helpers/text/formatCount';
 import { IconTile } from './IconTile';
 import { ListCard } from './ListCard';
@@ -7,6 +7,8 @@ import { ListRow } from './ListRow';
 type Props = {
   hasUnfinishedQuiz: boolean;
   reviewCount: number;
+  /** A further row of the same card. */
+  children?: ReactNode;
   onResume(): void;
   onReview(): void;
 };
@@ -15,10 +17,11 @@ type Props = {
 export function PendingQuizCard({
   hasUnfinishedQuiz,
   reviewCount,
+  children,
   onResume,
   onReview,
 }: Props): ReactElement | null {
-  if (!hasUnfinishedQuiz && reviewCount === 0) {
+  if (!hasUnfinishedQuiz && reviewCount === 0 && !children) {
     return null;
   }
   return (
@@ -31,13 +34,16 @@ export function PendingQuizCard({
           onPress={onResume}
         />
       ) : (
-        <ListRow
-          title={`${formatCount(reviewCount, 'question')} to review`}
-          subtitle="Due today, before you forget"
-          leading={<IconTile icon="history" />}
-          onPress={onReview}
-        />
+        reviewCount > 0 && (
+          <ListRow
+            title={`${formatCount(reviewCount, 'question')} to review`}
+            subtitle="Due today, before you forget"
+            leading={<IconTile icon="history" />}
+            onPress={onReview}
+          />
+        )
       )}
+      {children}
     </ListCard>
   );
 }

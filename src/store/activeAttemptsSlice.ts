@@ -34,6 +34,19 @@ export const activeAttemptsSlice = createSlice({
         state[`${slot}Draft`] = null;
       }
     },
+    /** `questionIds` must keep the answered questions. The draft goes only if its question does. */
+    replaceQuestions(
+      state,
+      { payload: { slot, questionIds } }: SlotAction<{ questionIds: string[] }>,
+    ) {
+      const attempt = state[slot];
+      if (attempt) {
+        if (questionIds[attempt.questionIndex] !== attempt.questionIds[attempt.questionIndex]) {
+          state[`${slot}Draft`] = null;
+        }
+        attempt.questionIds = questionIds;
+      }
+    },
     /** Drops questions that an update removed from the content, with their answers. */
     removeQuestions(
       state,
@@ -64,5 +77,5 @@ export const activeAttemptsSlice = createSlice({
       }),
 });
 
-export const { changeDraft, submitAnswer, advanceQuestion, removeQuestions } =
+export const { changeDraft, submitAnswer, advanceQuestion, replaceQuestions, removeQuestions } =
   activeAttemptsSlice.actions;

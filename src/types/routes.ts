@@ -30,6 +30,7 @@ export type StackRoutes = {
   AnswerReview: ({ attemptId: string } | { challengeDate: LocalDate }) & { questionId?: string };
   Checklist: { topicId: TopicId };
   CreateClassCode: undefined;
+  ClassCode: { code: string };
   EnterClassCode: undefined;
   WrittenQuestions: undefined;
   WrittenAnswer: { questionId: string };

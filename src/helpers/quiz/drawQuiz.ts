@@ -1,11 +1,10 @@
 import type { ReviewCards } from '../../types/learnerData';
 import type { QuestionSummary } from '../../types/questions';
+import type { QuizLength } from '../../types/quizSetup';
 import { createSeededRandom } from '../random/seededRandom';
 import { createIdsByDifficulty } from './questionIds';
 
-export const QUIZ_LENGTHS = [5, 10, 20] as const;
-
-export type QuizLength = (typeof QUIZ_LENGTHS)[number];
+export const QUIZ_LENGTHS: readonly QuizLength[] = [5, 10, 20];
 
 type QuizRequest = {
   candidates: QuestionSummary[];

@@ -8,6 +8,7 @@ import { useContent } from '../../providers/ContentProvider';
 import { useAppSelector } from '../../providers/StoreProvider';
 import { useAppNavigation } from '../../providers/useAppNavigation';
 import { usePendingQuiz } from '../../providers/usePendingQuiz';
+import { PracticeShortcuts } from './PracticeShortcuts';
 
 function PendingQuiz(): ReactElement {
   return <PendingQuizCard {...usePendingQuiz()} />;
@@ -23,6 +24,7 @@ export function PracticeScreen(): ReactElement {
         Practice
       </Text>
       <PendingQuiz />
+      <PracticeShortcuts />
       <TopicsByPaper
         topics={topics}
         renderTopic={topic => {

@@ -1,48 +1,70 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { ChoiceChips } from '../../components/ChoiceChips';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
 import { TopicHeading } from '../../components/TopicHeading';
-import { QUIZ_LENGTHS, type QuizLength } from '../../helpers/quiz/drawQuiz';
+import { resolveQuizScope } from '../../helpers/course/resolveQuizScope';
+import { filterQuestions } from '../../helpers/quiz/filterQuestions';
 import { useContent } from '../../providers/ContentProvider';
 import { useAppDispatch, useAppSelector } from '../../providers/StoreProvider';
+import { selectCourseLevel } from '../../store/selectors';
 import { startQuiz } from '../../store/startThunks';
-import type { ScreenProps } from '../../types/routes';
+import type { QuizLength, QuizScope } from '../../types/quizSetup';
+import type { ScreenProps, StackRoutes } from '../../types/routes';
+import { LengthPicker } from './LengthPicker';
+import { ScopePicker } from './ScopePicker';
+import { SectionNotes } from './SectionNotes';
+import { SetupFooter } from './SetupFooter';
 
-const LENGTH_CHOICES = QUIZ_LENGTHS.map(length => ({
-  value: length,
-  label: `${length} questions`,
-}));
+function getInitialScope({ specRef, practicalId }: StackRoutes['QuizSetup']): QuizScope {
+  if (specRef) {
+    return { kind: 'section', specRef };
+  }
+  return practicalId ? { kind: 'practical', practicalId } : { kind: 'topic' };
+}
 
 export function QuizSetupScreen({ navigation, route }: ScreenProps<'QuizSetup'>): ReactElement {
-  const { topicId } = route.params;
   const dispatch = useAppDispatch();
-  const topic = useContent().getTopic(topicId);
-  const mastery = useAppSelector(state => state.mastery.topics[topicId]);
-  const [length, setLength] = useState<QuizLength>(10);
+  const { getTopic, listQuestionSummaries } = useContent();
+  const topic = getTopic(route.params.topicId);
+  const level = useAppSelector(selectCourseLevel);
+  const mastery = useAppSelector(state => state.mastery.topics[topic.id]);
+  const initialScope = getInitialScope(route.params);
+  const [scope, setScope] = useState(initialScope);
+  const [length, setLength] = useState<QuizLength>(initialScope.kind === 'section' ? 5 : 10);
+  const { source, filter } = resolveQuizScope(scope, topic, level);
 
   function beginQuiz(): void {
-    dispatch(startQuiz({ kind: 'topic', topicId }, { topicId }, length));
+    dispatch(startQuiz(source, filter, length));
     navigation.replace('Player', { slot: 'quiz' });
   }
 
   return (
     <Screen
       header={<Header title="New quiz" onBack={navigation.goBack} />}
-      footer={<Button label="Start quiz" onPress={beginQuiz} />}
+      footer={
+        <SetupFooter
+          label="Start quiz"
+          length={length}
+          availableCount={filterQuestions(listQuestionSummaries(), level, filter).length}
+          emptyMessage={
+            scope.kind === 'subtopics'
+              ? 'Tick at least one subtopic.'
+              : 'These questions are for a different tier or course.'
+          }
+          onPress={beginQuiz}
+        />
+      }
     >
       <TopicHeading topic={topic} mastery={mastery} />
-      <Section title="Length" isMinor>
-        <ChoiceChips
-          label="Length"
-          layout="fill"
-          choices={LENGTH_CHOICES}
-          value={length}
-          onChange={setLength}
-        />
-      </Section>
+      <LengthPicker length={length} onChange={setLength} />
+      <ScopePicker
+        topic={topic}
+        level={level}
+        initialScope={initialScope}
+        scope={scope}
+        onChange={setScope}
+      />
+      {scope.kind === 'section' && <SectionNotes specRef={scope.specRef} />}
     </Screen>
   );
 }

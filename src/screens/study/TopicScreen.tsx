@@ -8,6 +8,7 @@ import { TopicHeading } from '../../components/TopicHeading';
 import { useContent } from '../../providers/ContentProvider';
 import { useAppSelector } from '../../providers/StoreProvider';
 import type { ScreenProps } from '../../types/routes';
+import { ChecklistLink } from './ChecklistLink';
 import {
   DefinitionsSection,
   EquationsSection,
@@ -49,6 +50,7 @@ export function TopicScreen({ navigation, route }: ScreenProps<'Topic'>): ReactE
     >
       <TopicHeading topic={topic} mastery={mastery} />
       <Text colour="textMuted">{topic.summary}</Text>
+      <ChecklistLink topic={topic} />
       <ChoiceChips
         label="Section"
         layout="scroll"

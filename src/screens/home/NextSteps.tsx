@@ -1,0 +1,55 @@
+import { useMemo, type ReactElement } from 'react';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { PendingQuizCard } from '../../components/PendingQuizCard';
+import { listChecklistItems } from '../../helpers/checklist/checklistItems';
+import { findNextStep } from '../../helpers/checklist/findNextStep';
+import { useContent } from '../../providers/ContentProvider';
+import { useAppSelector } from '../../providers/StoreProvider';
+import { useAppNavigation } from '../../providers/useAppNavigation';
+import { usePendingQuiz } from '../../providers/usePendingQuiz';
+import { selectCourseLevel } from '../../store/selectors';
+import { TOPIC_COLOURS } from '../../theme/colours';
+import type { ChecklistItem } from '../../types/checklist';
+
+function describeReason({ status, results }: ChecklistItem): string {
+  if (status === 'notStarted') {
+    return 'new to you';
+  }
+  return results.at(-1) ? 'nearly secure' : 'needs work';
+}
+
+/** Today's review, and the one section of the taught topics that is most worth practising. */
+export function NextSteps(): ReactElement {
+  const navigation = useAppNavigation();
+  const { topics } = useContent();
+  const level = useAppSelector(selectCourseLevel);
+  const taughtTopicIds = useAppSelector(state => state.settings.taughtTopicIds);
+  const recentResults = useAppSelector(state => state.mastery.recentResults);
+  const nextStep = useMemo(
+    () =>
+      findNextStep(
+        topics
+          .filter(topic => taughtTopicIds.includes(topic.id))
+          .flatMap(topic => listChecklistItems(topic, level, recentResults)),
+      ),
+    [topics, taughtTopicIds, level, recentResults],
+  );
+  return (
+    <PendingQuizCard {...usePendingQuiz()}>
+      {nextStep && (
+        <ListRow
+          title={nextStep.section.title}
+          subtitle={`Suggested · ${describeReason(nextStep)}`}
+          leading={<IconTile icon="target" colour={TOPIC_COLOURS[nextStep.topicId]} />}
+          onPress={() =>
+            navigation.navigate('QuizSetup', {
+              topicId: nextStep.topicId,
+              specRef: nextStep.section.specRef,
+            })
+          }
+        />
+      )}
+    </PendingQuizCard>
+  );
+}

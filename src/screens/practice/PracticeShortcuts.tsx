@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Row } from '../../components/Row';
+import { ShortcutTile } from '../../components/ShortcutTile';
+import { useAppNavigation } from '../../providers/useAppNavigation';
+
+const SHORTCUTS = [
+  { route: 'WrittenQuestions', label: 'Written answers', icon: 'pencil-outline', colour: 'violet' },
+  { route: 'EnterClassCode', label: 'Enter a code', icon: 'form-textbox-password', colour: 'teal' },
+  {
+    route: 'CreateClassCode',
+    label: 'Set a class quiz',
+    icon: 'human-male-board',
+    colour: 'orange',
+  },
+] as const;
+
+export function PracticeShortcuts(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Row wraps align="stretch">
+      {SHORTCUTS.map(({ route, ...appearance }) => (
+        <ShortcutTile
+          key={route}
+          {...appearance}
+          minWidth="30%"
+          onPress={() => navigation.navigate(route)}
+        />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChoiceRow } from '../../components/ChoiceRow';
+import type { IconName } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { ListCard } from '../../components/ListCard';
+import { Section } from '../../components/Section';
+import { listCourseSubtopics } from '../../helpers/course/courseSections';
+import { getPracticalNumber } from '../../helpers/course/getPracticalNumber';
+import { isInCourse } from '../../helpers/course/isInCourse';
+import { getSectionTitle } from '../../helpers/course/resolveQuizScope';
+import { useContent } from '../../providers/ContentProvider';
+import { TOPIC_COLOURS } from '../../theme/colours';
+import { SPACING } from '../../theme/metrics';
+import type { CourseLevel, Topic } from '../../types/course';
+import type { NoteOfKind } from '../../types/notes';
+import type { QuizScope } from '../../types/quizSetup';
+import { SubtopicRow } from './SubtopicRow';
+
+const ICONS: Record<QuizScope['kind'], IconName> = {
+  section: 'target',
+  topic: 'view-grid-outline',
+  subtopics: 'format-list-checks',
+  practical: 'beaker-outline',
+};
+
+type Props = {
+  topic: Topic;
+  level: CourseLevel;
+  /** The scope that the screen opened with. It stays on offer. */
+  initialScope: QuizScope;
+  scope: QuizScope;
+  onChange(scope: QuizScope): void;
+};
+
+function getScopeKey(scope: QuizScope): string {
+  return scope.kind === 'practical' ? scope.practicalId : scope.kind;
+}
+
+export function ScopePicker({ topic, level, initialScope, scope, onChange }: Props): ReactElement {
+  const subtopics = listCourseSubtopics(topic, level);
+  const practicals = useContent()
+    .listNotes()
+    .filter((note): note is NoteOfKind<'practical'> => note.kind === 'practical')
+    .filter(
+      note =>
+        note.practicalId === getScopeKey(initialScope) ||
+        (note.topicId === topic.id && isInCourse(note, level)),
+    )
+    .sort(
+      (left, right) => getPracticalNumber(left.practicalId) - getPracticalNumber(right.practicalId),
+    );
+
+  function renderOption(option: QuizScope, title: string, subtitle: string): ReactElement {
+    const isChecked = getScopeKey(option) === getScopeKey(scope);
+    return (
+      <ChoiceRow
+        key={getScopeKey(option)}
+        role="radio"
+        title={title}
+        subtitle={subtitle}
+        leading={<IconTile icon={ICONS[option.kind]} colour={TOPIC_COLOURS[topic.id]} />}
+        isChecked={isChecked}
+        onPress={() => onChange(isChecked ? scope : option)}
+      />
+    );
+  }
+
+  return (
+    <Section title="Questions from" isMinor>
+      <ListCard>
+        {initialScope.kind === 'section' &&
+          renderOption(initialScope, getSectionTitle(topic, initialScope.specRef), 'One section')}
+        {renderOption({ kind: 'topic' }, 'Whole topic', 'Counts for your best score')}
+        {subtopics.length > 1 &&
+          renderOption(
+            { kind: 'subtopics', subtopicIds: [] },
+            'Choose subtopics',
+            'Pick one or more',
+          )}
+        {scope.kind === 'subtopics' &&
+          subtopics.map(subtopic => (
+            <View key={subtopic.id} style={styles.subtopic}>
+              <SubtopicRow
+                subtopic={subtopic}
+                subtopicIds={scope.subtopicIds}
+                onChange={subtopicIds => onChange({ kind: 'subtopics', subtopicIds })}
+              />
+            </View>
+          ))}
+        {practicals.map(({ practicalId, title }) =>
+          renderOption(
+            { kind: 'practical', practicalId },
+            title,
+            `Required practical ${getPracticalNumber(practicalId)}`,
+          ),
+        )}
+      </ListCard>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ subtopic: { paddingLeft: SPACING.xl } });
