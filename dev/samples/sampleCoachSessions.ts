@@ -4,6 +4,7 @@ export const SAMPLE_COACH_SESSIONS: Omit<CoachSession, 'id' | 'savedAt'>[] = [
   {
     coach: 'moles',
     unknown: 'moles',
+    route: 'molesFromMass',
     inputs: [
       { name: 'mass', value: '4.4', unit: 'g' },
       { name: 'relativeFormulaMass', value: 'CO2', unit: '' },

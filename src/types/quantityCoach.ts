@@ -4,6 +4,8 @@ import type { NumericAnswerKey } from './marking';
 import type { Unit } from './units';
 
 export type QuantityCoachId = Extract<CoachId, 'moles' | 'concentration' | 'gasVolume'>;
+/** `trying` is "Try it first". It ends in `solved` after a right answer, or else in `revealed`. */
+export type QuantityPhase = 'editing' | 'trying' | 'solved' | 'revealed';
 export type CoachInput = CoachSetup['inputs'][number];
 
 /** `position` links a symbol to the number that replaces it. */

@@ -1,7 +1,8 @@
-import type { GivenAnswer } from '../../types/answers';
+import type { GivenAnswer, NumericAnswer } from '../../types/answers';
 import type { AnswerDraft, NumericDraft } from '../../types/attempts';
 import type { Question } from '../../types/questions';
 import type { Result } from '../../types/result';
+import type { Unit } from '../../types/units';
 import { describeNumberError } from '../numbers/describeNumberError';
 import { parseNumber } from '../numbers/parseNumber';
 
@@ -16,17 +17,24 @@ export function hasDraftContent(draft: AnswerDraft | null): draft is AnswerDraft
   );
 }
 
+export function readNumericDraft(
+  expected: { unit?: Unit },
+  draft: NumericDraft,
+): Result<NumericAnswer, string> {
+  const number = parseNumber(draft.text);
+  if (!number.ok) {
+    return { ok: false, error: describeNumberError(number.error) };
+  }
+  if (expected.unit !== undefined && draft.unit === undefined) {
+    return { ok: false, error: 'Choose a unit for your answer.' };
+  }
+  return { ok: true, value: { value: number.value, unit: draft.unit } };
+}
+
 /** Validates a draft before marking. The error is a message for the learner, and costs no mark. */
 export function readDraft(question: Question, draft: AnswerDraft): Result<GivenAnswer, string> {
   if (typeof draft === 'string' || Array.isArray(draft)) {
     return { ok: true, value: draft };
   }
-  const number = parseNumber(draft.text);
-  if (!number.ok) {
-    return { ok: false, error: describeNumberError(number.error) };
-  }
-  if (question.type === 'numeric' && question.unit !== undefined && draft.unit === undefined) {
-    return { ok: false, error: 'Choose a unit for your answer.' };
-  }
-  return { ok: true, value: { value: number.value, unit: draft.unit } };
+  return readNumericDraft(question.type === 'numeric' ? question : {}, draft);
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { RichText } from '../../components/RichText';
@@ -6,12 +7,22 @@ import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useLayout } from '../../components/useLayout';
+import { getSpokenText } from '../../helpers/text/getSpokenText';
+import { preventAwkwardBreaks } from '../../helpers/text/preventAwkwardBreaks';
+
+/** The most characters of a value and its unit that fit on one line at full size. */
+const MAX_LENGTH = 16;
+const MAX_NARROW_LENGTH = 12;
 
 type Props = { title: string; icon?: IconName; value: string; unit?: string; note: string };
 
 /** A coach's answer. */
 export function ResultCard({ title, icon, value, unit, note }: Props): ReactElement {
-  useAnnouncement(`${title}: ${value} ${unit ?? ''}`);
+  const { isNarrow } = useLayout();
+  const quantityText = unit ? `${value} ${unit}` : value;
+  const isLong = quantityText.length > (isNarrow ? MAX_NARROW_LENGTH : MAX_LENGTH);
+  useAnnouncement(`${title}: ${quantityText}`);
   return (
     <Card colour="hero">
       <Stack gap="xs">
@@ -23,9 +34,18 @@ export function ResultCard({ title, icon, value, unit, note }: Props): ReactElem
             </Text>
           </Stack>
         </Row>
-        <Text preset="result" colour="onHero" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          preset="result"
+          colour="onHero"
+          aria-label={getSpokenText(quantityText)}
+          style={isLong && styles.longValue}
+        >
           {value}
-          {unit && <Text preset="equation" colour="onHero">{`\u00A0${unit}`}</Text>}
+          {unit && (
+            <Text preset={isLong ? 'label' : 'equation'} colour="onHero">
+              {preventAwkwardBreaks(`\u00A0${unit}`)}
+            </Text>
+          )}
         </Text>
         <RichText preset="secondary" colour="onHeroMuted">
           {note}
@@ -34,3 +54,5 @@ export function ResultCard({ title, icon, value, unit, note }: Props): ReactElem
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ longValue: { fontSize: 28, lineHeight: 40 } });

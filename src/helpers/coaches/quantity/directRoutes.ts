@@ -126,7 +126,7 @@ export const DIRECT_ROUTES = {
   concentrationFromMass: {
     id: 'concentrationFromMass',
     label: 'Mass and volume',
-    fields: [mass, relativeFormulaMass, volume],
+    fields: [mass, volume, relativeFormulaMass],
     plan: ['Turn the mass into moles.', 'Divide by the volume in dm³.'],
     relationship: RELATIONSHIPS.concentrationFromMoles,
     getOperands: ({ getQuantity }) => [

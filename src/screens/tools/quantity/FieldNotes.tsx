@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
+import { FieldMessage } from '../../../components/FieldMessage';
+import { Text } from '../../../components/Text';
+import type { FieldState } from '../../../types/quantityCoach';
+import { CorrectionChips } from '../CorrectionChips';
+import type { FieldFeedback } from './useFieldFeedback';
+import type { QuantityEditor } from './useQuantityEditor';
+
+type Props = { state: FieldState; feedback: FieldFeedback; editor: QuantityEditor };
+
+/** A field's message, and the one-tap ways to deal with it. */
+export function FieldNotes({ state, feedback: { tone, message }, editor }: Props): ReactElement {
+  return (
+    <>
+      {message && tone && <FieldMessage message={message} tone={tone} />}
+      {message && !tone && (
+        <Text preset="secondary" colour="textMuted">
+          {message}
+        </Text>
+      )}
+      {tone === 'error' && (
+        <CorrectionChips
+          corrections={state.corrections}
+          onTextChange={text => editor.changeField(state, { text })}
+        />
+      )}
+      {state.mayMeanCm3 && <FieldMessage message="Did you mean cm³?" tone="warning" />}
+      {(state.mayMeanCm3 || tone === 'warning') && (
+        <ChipRow>
+          {state.mayMeanCm3 && (
+            <Chip
+              label="Change to cm³"
+              onPress={() => editor.changeField(state, { unit: 'cm³' })}
+            />
+          )}
+          {tone === 'warning' && (
+            <Chip label="Use this value anyway" onPress={() => editor.acceptValue(state)} />
+          )}
+        </ChipRow>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import { useState, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Callout } from '../../../components/Callout';
+import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
+import { ChoiceChips } from '../../../components/ChoiceChips';
+import { FieldMessage } from '../../../components/FieldMessage';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import type { Reaction, SpeciesSelection } from '../../../types/quantityCoach';
+import { CourseEquationSheet } from '../CourseEquationSheet';
+import { EquationField } from '../EquationField';
+import type { QuantityEditor } from './useQuantityEditor';
+
+type ChoiceProps = { selection: SpeciesSelection; editor: QuantityEditor };
+
+function SpeciesChoice({ selection, editor }: ChoiceProps): ReactElement {
+  const { role, prompt, candidates, species, isGas } = selection;
+  return (
+    <Stack gap="sm">
+      <Text aria-hidden preset="secondary" colour="textMuted">
+        {prompt}
+      </Text>
+      <ChoiceChips
+        label={prompt}
+        choices={candidates.map(({ formulaText }) => ({ value: formulaText, label: formulaText }))}
+        value={species?.formulaText}
+        onChange={formulaText => editor.changeChoice(role, formulaText)}
+      />
+      {isGas && species && !species.isKnownGas && (
+        <FieldMessage
+          tone="warning"
+          message={`Check that ${species.formulaText} is a gas here. This method only works for gases.`}
+        />
+      )}
+    </Stack>
+  );
+}
+
+type Props = { reaction: Reaction; editor: QuantityEditor };
+
+/** The typed or picked equation, and which of its substances the question is about. */
+export function ReactionPicker({ reaction, editor }: Props): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const changeEquation = (equationText?: string): void => editor.changeSetup({ equationText });
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
+  function pickEquation(text: string): void {
+    setIsSheetOpen(false);
+    changeEquation(text);
+  }
+
+  return (
+    <>
+      <View onFocus={() => editor.activateField(undefined)}>
+        <EquationField
+          label="Balanced equation"
+          text={editor.setup.equationText ?? ''}
+          onTextChange={changeEquation}
+        />
+      </View>
+      {reaction.status === 'unbalanced' && (
+        <Callout tone="warning" title="Not balanced yet" message={reaction.message}>
+          {reaction.balancedText && (
+            <ChipRow>
+              <Chip
+                label="Balance it for me"
+                icon="auto-fix"
+                onPress={() => changeEquation(reaction.balancedText)}
+              />
+            </ChipRow>
+          )}
+        </Callout>
+      )}
+      {reaction.status === 'unusable' && <FieldMessage message={reaction.message} />}
+      <ChipRow>
+        <Chip label="Pick a course equation" icon="format-list-bulleted" onPress={openSheet} />
+      </ChipRow>
+      {reaction.status === 'balanced' &&
+        reaction.selections.map(selection => (
+          <SpeciesChoice key={selection.role} selection={selection} editor={editor} />
+        ))}
+      {isSheetOpen && (
+        <CourseEquationSheet
+          isBalanced
+          onPick={pickEquation}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Card } from '../../../components/Card';
+import { Text } from '../../../components/Text';
+import { WorkingSteps } from '../../../components/WorkingSteps';
+import { createRearrangementStep } from '../../../helpers/coaches/quantity/applyRelationship';
+import type { RouteDefinition } from '../../../types/quantityCoach';
+import { StepCard } from './StepCard';
+
+/** The method without its numbers: the stages of a long route, or the equation of a short one. */
+export function RoutePlan({ route }: { route: RouteDefinition }): ReactElement {
+  if (!route.plan) {
+    return <StepCard step={createRearrangementStep(route.relationship)} />;
+  }
+  return (
+    <Card>
+      <Text role="heading" aria-level={3} preset="secondaryLabel" colour="primary">
+        The plan
+      </Text>
+      <WorkingSteps
+        key={route.id}
+        working={{ introduction: [], steps: route.plan, conclusion: [] }}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,69 @@
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '../../../components/Row';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { formatWorkingLine } from '../../../helpers/coaches/quantity/workingLines';
+import { getSpokenText } from '../../../helpers/text/getSpokenText';
+import { SPACING } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/theme';
+import type { Expression, Operand, WorkingLine } from '../../../types/quantityCoach';
+
+const OPERAND_COLOURS = { left: 'blue', right: 'pink' } as const;
+
+function Product({ factors }: { factors: Operand[] }): ReactElement {
+  return (
+    <Text preset="equation" align="center" style={styles.shrink}>
+      {factors.map(({ text, position }, index) => (
+        <Fragment key={index}>
+          {index > 0 && ' × '}
+          <Text preset="equation" colour={position && OPERAND_COLOURS[position]}>
+            {text}
+          </Text>
+        </Fragment>
+      ))}
+    </Text>
+  );
+}
+
+function ExpressionView({ factors, divisor }: Expression): ReactElement {
+  const { colours } = useTheme();
+  if (!divisor) {
+    return <Product factors={factors} />;
+  }
+  return (
+    <Stack style={styles.shrink}>
+      <View style={styles.fractionPart}>
+        <Product factors={factors} />
+      </View>
+      <View style={[styles.fractionBar, { backgroundColor: colours.text }]} />
+      <View style={styles.fractionPart}>
+        <Product factors={[divisor]} />
+      </View>
+    </Stack>
+  );
+}
+
+/** Sets a line of working with stacked fractions. It wraps before an equals sign. */
+export function WorkingLineView({ line }: { line: WorkingLine }): ReactElement {
+  const text = formatWorkingLine(line);
+  return (
+    <View accessible role="img" aria-label={getSpokenText(text) ?? text}>
+      <Row justify="center" wraps>
+        {line.map((expression, index) => (
+          <Row key={index} style={styles.term}>
+            {index > 0 && <Text preset="equation">=</Text>}
+            <ExpressionView {...expression} />
+          </Row>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  term: { maxWidth: '100%' },
+  shrink: { flexShrink: 1 },
+  fractionPart: { paddingHorizontal: SPACING.xs },
+  fractionBar: { height: 2, borderRadius: 1 },
+});

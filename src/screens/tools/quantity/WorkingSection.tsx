@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { Callout } from '../../../components/Callout';
+import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../components/useAnnouncement';
+import type {
+  QuantityPhase,
+  QuantitySolution,
+  RouteDefinition,
+} from '../../../types/quantityCoach';
+import { OwnAnswerView } from './OwnAnswerView';
+import { RoutePlan } from './RoutePlan';
+import { SolutionView } from './SolutionView';
+import { StepSection } from './StepSection';
+import type { OwnAnswer } from './useOwnAnswer';
+
+type Props = {
+  phase: QuantityPhase;
+  route: RouteDefinition;
+  solution: QuantitySolution | undefined;
+  ownAnswer: OwnAnswer;
+  onAnswerFocus(): void;
+};
+
+/** The third step: the method, then the learner's own answer or the full working. */
+export function WorkingSection({
+  phase,
+  route,
+  solution,
+  ownAnswer,
+  onAnswerFocus,
+}: Props): ReactElement {
+  useAnnouncement(phase === 'solved' ? 'Correct' : undefined);
+  const isWorkingShown = phase === 'revealed' || phase === 'solved';
+  return (
+    <StepSection stepNumber={3} title={route.plan ? 'Work it through' : 'Rearrange and substitute'}>
+      {phase === 'solved' && (
+        <Callout tone="success" title="Correct" message="Now compare your working with this." />
+      )}
+      {solution && phase === 'trying' && (
+        <OwnAnswerView
+          ownAnswer={ownAnswer}
+          expectedUnit={solution.result.unit}
+          onFocus={onAnswerFocus}
+        />
+      )}
+      {solution && isWorkingShown ? (
+        <SolutionView solution={solution} tip={route.tip} />
+      ) : (
+        <RoutePlan route={route} />
+      )}
+      {!solution && (
+        <Text preset="secondary" colour="textMuted" align="center">
+          Finish step 2 to see this with your numbers.
+        </Text>
+      )}
+    </StepSection>
+  );
+}
