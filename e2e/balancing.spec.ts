@@ -29,6 +29,7 @@ test('a learner builds an equation, follows a hint, saves the working and finish
 
   await page.reload();
   await pressControl(page, /^Progress/);
+  await pressControl(page, /workings/i, 'radio');
   await pressControl(page, /^Water homework/);
   await expect(page.getByLabel('2 in front of H 2 O')).toBeVisible();
   await pressControl(page, /^Increase H 2$/);

@@ -14,6 +14,7 @@ import { TableGrid } from './TableGrid';
 import { TableNotes } from './TableNotes';
 
 const TABLE_MARGIN = SPACING.sm;
+const FIRST_FRAME_COLUMN_COUNT = 2;
 const SHORTCUTS = [
   { label: 'Groups 1–2', columnIndex: 0 },
   { label: 'Middle', columnIndex: 7 },
@@ -31,8 +32,8 @@ export const TableViewport = memo(function TableViewport({ onElementPress }: Pro
   const scrollRef = useRef<ScrollView>(null);
   const width = windowWidth - insets.left - insets.right - 2 * TABLE_MARGIN;
   const cellWidth = getCellWidth(width, Math.min(fontScale, MAX_FONT_SCALE));
-  // The first frame draws only the columns in view.
-  const drawnColumnCount = useDeferredValue(COLUMN_COUNT, Math.ceil(width / cellWidth));
+  // The other columns render in the background while the screen slides in.
+  const drawnColumnCount = useDeferredValue(COLUMN_COUNT, FIRST_FRAME_COLUMN_COUNT);
 
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
