@@ -11,7 +11,7 @@ const MAX_FITTED_CELL_WIDTH = 100;
 /** The exam prints hydrogen alone, above iron. */
 const HYDROGEN_COLUMN = 8;
 
-export type TableCell = { element: ChemicalElement; columnIndex: number; rowIndex: number };
+type TableCell = { element: ChemicalElement; columnIndex: number; rowIndex: number };
 
 /** Lists the 90 elements that the exam prints, in order of atomic number. */
 export const listTableCells = computeOnce((): TableCell[] =>
