@@ -1,4 +1,4 @@
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
@@ -12,6 +12,9 @@ import { useAppNavigation } from '../../providers/useAppNavigation';
 import { TOPIC_COLOURS } from '../../theme/colours';
 import type { GlossaryTerm } from '../../types/notes';
 import { TermSheet } from './TermSheet';
+
+/** A keystroke shows this many results at once. The rest follow in an interruptible render. */
+const IMMEDIATE_RESULT_COUNT = 5;
 
 type RowProps = { item: StudyItem; excerpt: string; onTermPress(term: GlossaryTerm): void };
 
@@ -45,22 +48,28 @@ const ResultRow = memo(function ResultRow({ item, excerpt, onTermPress }: RowPro
 
 type Props = {
   query: string;
+  emptyMessage?: string;
+  /** Labels the button that clears a query with no results. */
+  clearLabel?: string;
   getIndex(): SearchEntry<StudyItem>[];
   onQueryChange(query: string): void;
 };
 
 export const SearchResults = memo(function SearchResults({
   query,
+  emptyMessage = 'Check the spelling, or try a shorter word or a formula such as CO2.',
+  clearLabel = 'Show all topics',
   getIndex,
   onQueryChange,
 }: Props): ReactElement {
   const matches = useMemo(() => searchEntries(getIndex(), query), [getIndex, query]);
+  const isTyping = useDeferredValue(query, '') !== query;
   const [term, setTerm] = useState<GlossaryTerm>();
   useAnnouncement(formatCount(matches.length, 'result'));
   return (
     <>
       <CardList
-        items={matches}
+        items={isTyping ? matches.slice(0, IMMEDIATE_RESULT_COUNT) : matches}
         getKey={({ entry: { item } }) => `${'term' in item ? 'term' : 'note'}/${item.id}`}
         renderItem={match => (
           <ResultRow item={match.entry.item} excerpt={getExcerpt(match)} onTermPress={setTerm} />
@@ -69,8 +78,8 @@ export const SearchResults = memo(function SearchResults({
           <EmptyState
             isCompact
             title="Nothing found"
-            message="Check the spelling, or try a shorter word or a formula such as CO2."
-            actionLabel="Show all topics"
+            message={emptyMessage}
+            actionLabel={clearLabel}
             onAction={() => onQueryChange('')}
           />
         }
