@@ -1,6 +1,12 @@
 import { CONTENT_RULES } from './content/contentRules';
 import { countQuestions } from './content/countQuestions';
-import { readTopicFiles, readTopics, type TopicFiles } from './content/readContentFiles';
+import { findExamSkillErrors } from './content/findExamSkillErrors';
+import {
+  readExamSkillFiles,
+  readTopicFiles,
+  readTopics,
+  type TopicFiles,
+} from './content/readContentFiles';
 
 function countContent(topicFiles: TopicFiles[]): Record<string, number> {
   return {
@@ -26,6 +32,13 @@ console.table({
 for (const files of reportedFiles) {
   for (const violation of Object.values(CONTENT_RULES).flatMap(rule => rule(files, allFiles))) {
     console.error(`${files.topic.id}: ${violation}`);
+    process.exitCode = 1;
+  }
+}
+
+if (requestedTopicIds.length === 0) {
+  for (const violation of findExamSkillErrors(readExamSkillFiles(), allFiles)) {
+    console.error(`exam-skills: ${violation}`);
     process.exitCode = 1;
   }
 }

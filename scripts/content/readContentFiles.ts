@@ -4,8 +4,10 @@ import * as v from 'valibot';
 import { topicSchema, type Topic, type TopicId } from '../../src/types/course';
 import { figureSchema, type Figure } from '../../src/types/figures';
 import {
+  examSkillSchema,
   glossaryTermSchema,
   noteSchema,
+  type ExamSkill,
   type GlossaryTerm,
   type Note,
 } from '../../src/types/notes';
@@ -28,6 +30,8 @@ export type TopicFiles = {
   schemaErrors: string[];
 };
 
+export type ExamSkillFiles = { examSkills: ExamSkill[]; schemaErrors: string[] };
+
 /** Lists the JSON files of `directory` in course order, relative to the content directory. */
 export function listJsonFiles(directory: string): string[] {
   const absoluteDirectory = path.join(CONTENT_DIRECTORY, directory);
@@ -48,9 +52,14 @@ export function readTopics(): Topic[] {
   return v.parse(v.array(topicSchema), readJsonFile('topics.json'));
 }
 
-/** Reads one topic's directory. A missing file reads as empty; an invalid one is reported. */
-export function readTopicFiles(topic: Topic): TopicFiles {
-  const directory = getTopicDirectory(topic.id);
+type FileReader = {
+  schemaErrors: string[];
+  readValidFile<Output>(schema: v.GenericSchema<unknown, Output>, file: string): Output | undefined;
+  readItems<Item>(itemSchema: v.GenericSchema<unknown, Item>, files: string[]): Item[];
+};
+
+/** A missing file reads as empty; an invalid one is added to `schemaErrors`. */
+function createFileReader(): FileReader {
   const schemaErrors: string[] = [];
 
   function readValidFile<Output>(
@@ -74,6 +83,17 @@ export function readTopicFiles(topic: Topic): TopicFiles {
     return files.flatMap(file => readValidFile(v.array(itemSchema), file) ?? []);
   }
 
+  return { schemaErrors, readValidFile, readItems };
+}
+
+export function readExamSkillFiles(): ExamSkillFiles {
+  const { schemaErrors, readItems } = createFileReader();
+  return { examSkills: readItems(examSkillSchema, listJsonFiles('exam-skills')), schemaErrors };
+}
+
+export function readTopicFiles(topic: Topic): TopicFiles {
+  const directory = getTopicDirectory(topic.id);
+  const { schemaErrors, readValidFile, readItems } = createFileReader();
   return {
     topic,
     notes: readItems(noteSchema, listJsonFiles(`${directory}/notes`)),

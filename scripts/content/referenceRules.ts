@@ -10,30 +10,45 @@ const ID_LISTERS: Record<string, (files: TopicFiles) => string[]> = {
   question: files => [...files.questions, ...files.writtenQuestions].map(question => question.id),
 };
 
-export const findDuplicateIds: ContentRule = (files, allFiles) =>
-  Object.entries(ID_LISTERS).flatMap(([entityName, listIds]) => {
-    const allIds = allFiles.flatMap(listIds);
-    return listIds(files)
-      .filter(id => allIds.indexOf(id) !== allIds.lastIndexOf(id))
-      .map(id => `${entityName} "${id}" is defined more than once`);
-  });
+export function listDuplicateIdErrors(
+  entityName: string,
+  ids: string[],
+  allIds: string[],
+): string[] {
+  return ids
+    .filter(id => allIds.indexOf(id) !== allIds.lastIndexOf(id))
+    .map(id => `${entityName} "${id}" is defined more than once`);
+}
 
-export const findBrokenReferences: ContentRule = (files, allFiles) => {
+export const findDuplicateIds: ContentRule = (files, allFiles) =>
+  Object.entries(ID_LISTERS).flatMap(([entityName, listIds]) =>
+    listDuplicateIdErrors(entityName, listIds(files), allFiles.flatMap(listIds)),
+  );
+
+/** Checks the key terms and figures of each Markdown body. */
+export function listBodyReferenceErrors(
+  articles: { id: string; body: string }[],
+  allFiles: TopicFiles[],
+): string[] {
   const termIds = new Set(allFiles.flatMap(({ terms }) => terms.map(term => term.id)));
   const figureIds = new Set(allFiles.flatMap(({ figures }) => Object.keys(figures)));
+  return articles.flatMap(({ id, body }) => [
+    ...listKeyTermIds(body)
+      .filter(termId => !termIds.has(termId))
+      .map(termId => `${id}: unknown term "${termId}"`),
+    ...listFencedBlocks(body)
+      .filter(block => block.name === 'figure' && !figureIds.has(block.text))
+      .map(block => `${id}: unknown figure "${block.text}"`),
+  ]);
+}
+
+export const findBrokenReferences: ContentRule = (files, allFiles) => {
   const readableNotes = files.notes.filter(
     note => note.kind === 'note' || note.kind === 'practical',
   );
   const noteIds = new Set(readableNotes.map(note => note.id));
   return [
-    ...files.notes.flatMap(note => [
-      ...listKeyTermIds(note.body)
-        .filter(termId => !termIds.has(termId))
-        .map(termId => `${note.id}: unknown term "${termId}"`),
-      ...listFencedBlocks(note.body)
-        .filter(block => block.name === 'figure' && !figureIds.has(block.text))
-        .map(block => `${note.id}: unknown figure "${block.text}"`),
-    ]),
+    ...listBodyReferenceErrors(files.notes, allFiles),
     ...[...files.questions, ...files.writtenQuestions]
       .filter(question => !noteIds.has(question.noteId))
       .map(question => `${question.id}: unknown noteId "${question.noteId}"`),

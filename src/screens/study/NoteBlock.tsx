@@ -8,6 +8,10 @@ import { Text } from '../../components/Text';
 import { WorkingSteps } from '../../components/WorkingSteps';
 import { parseWorking, type FencedBlock } from '../../helpers/notes/noteMarkup';
 import { EquationBox } from './EquationBox';
+import { ChecklistBlock } from './examSkills/ChecklistBlock';
+import { DefinitionsBlock } from './examSkills/DefinitionsBlock';
+import { SampleAnswerBlock } from './examSkills/SampleAnswerBlock';
+import { WordingBlock } from './examSkills/WordingBlock';
 import { NoteFigure } from './NoteFigure';
 
 const CALLOUTS: Record<string, ComponentProps<typeof Callout>> = {
@@ -26,6 +30,18 @@ export function NoteBlock({ block: { name, text }, onTermPress }: Props): ReactE
   }
   if (name === 'equation') {
     return <EquationBox text={text} />;
+  }
+  if (name === 'definitions') {
+    return <DefinitionsBlock text={text} onTermPress={onTermPress} />;
+  }
+  if (name === 'wording') {
+    return <WordingBlock text={text} onTermPress={onTermPress} />;
+  }
+  if (name === 'sample') {
+    return <SampleAnswerBlock text={text} />;
+  }
+  if (name === 'checklist') {
+    return <ChecklistBlock text={text} />;
   }
   if (name === 'example') {
     return (
