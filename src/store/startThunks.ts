@@ -19,13 +19,16 @@ import {
 } from './selectors';
 import type { AppThunk } from './storeTypes';
 
-/** Starts an attempt on exactly these questions. It ends any attempt that holds the same slot. */
+/** Starts an attempt on exactly these questions, if any. It ends the attempt in the same slot. */
 export function startQuestions(
   source: AttemptSource,
   questionIds: string[],
   answers: MarkedAnswer[] = [],
 ): AppThunk {
   return (dispatch, getState, { services }) => {
+    if (questionIds.length === 0) {
+      return;
+    }
     const slot = getAttemptSlot(source);
     const previousAttempt = getState().activeAttempts[slot];
     const isDoubleTap =
@@ -115,8 +118,10 @@ export function openChallenge(): AppThunk<boolean> {
         summary => taughtTopicIds.includes(summary.topicId),
       );
       const drawnChallenge = state.challenges.byDate[date];
-      const questionIds =
-        drawnChallenge?.questionIds ?? drawChallenge(candidates, state.review.cards, date);
+      // A drawn challenge is empty once a content update has removed all of its questions.
+      const questionIds = drawnChallenge?.questionIds.length
+        ? drawnChallenge.questionIds
+        : drawChallenge(candidates, state.review.cards, date);
       dispatch(startQuestions({ kind: 'challenge', date }, questionIds, drawnChallenge?.answers));
       dispatch(settleActiveAttempts());
     }

@@ -24,10 +24,14 @@ export function findStreakRun(
 }
 
 export function getDisplayedStreak(
-  { currentStreak, lastChallengeDate }: Progress,
+  { currentStreak, lastChallengeDate, completedChallengeDates }: Progress,
   today: LocalDate,
 ): number {
-  return lastChallengeDate !== null && lastChallengeDate >= addCalendarDays(today, -1)
-    ? currentStreak
-    : 0;
+  const yesterday = addCalendarDays(today, -1);
+  if (lastChallengeDate !== null && lastChallengeDate >= yesterday) {
+    return currentStreak;
+  }
+  // A date that was completed ahead of time, with a wrong clock, counts once it is reached.
+  const reachedDate = [today, yesterday].find(date => completedChallengeDates.includes(date));
+  return reachedDate ? findStreakRun(completedChallengeDates, reachedDate).dayCount : 0;
 }
