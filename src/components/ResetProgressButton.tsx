@@ -20,7 +20,7 @@ export function ResetProgressButton({ onReset }: { onReset(): void }): ReactElem
       <ListCard>
         <ListRow
           title="Reset all progress"
-          subtitle="Start again from nothing"
+          subtitle="Start afresh"
           leading={<IconTile icon="restart" colour="error" />}
           onPress={() => setIsConfirming(true)}
         />

@@ -12,7 +12,7 @@ type Props = { value: string; label: string; icon?: IconName; iconColour?: Colou
 /** Goes inside a wrapping, stretched `Row`, whose width it shares. */
 export function StatCard({ value, label, icon, iconColour }: Props): ReactElement {
   return (
-    <Card accessible style={styles.card}>
+    <Card accessible role="group" aria-label={`${label}: ${value}`} style={styles.card}>
       <Row gap="xs">
         {icon && <Icon name={icon} colour={iconColour} size={20} />}
         <Text preset="heading">{value}</Text>

@@ -19,7 +19,7 @@ type ReminderControls = {
 const ReminderContext = createContext<ReminderControls | undefined>(undefined);
 
 export function ReminderProvider({ children }: { children: ReactNode }): ReactElement {
-  const { reminders, openSystemSettings } = useServices();
+  const services = useServices();
   const dispatch = useAppDispatch();
   const isOn = useAppSelector(state => state.settings.reminderOn);
   const { problem, setProblem, refreshSchedule } = useReminderSchedule();
@@ -27,7 +27,7 @@ export function ReminderProvider({ children }: { children: ReactNode }): ReactEl
 
   async function enableReminder(): Promise<void> {
     setIsRequesting(true);
-    const isPermitted = (await reminders.requestPermission()) === 'granted';
+    const isPermitted = (await services.reminders.requestPermission()) === 'granted';
     setIsRequesting(false);
     setProblem(isPermitted ? undefined : 'denied');
     dispatch(changeSettings({ reminderOn: isPermitted }));
@@ -43,7 +43,8 @@ export function ReminderProvider({ children }: { children: ReactNode }): ReactEl
         dispatch(changeSettings({ reminderOn: false }));
       }
     },
-    resolveProblem: problem === 'updateFailed' ? refreshSchedule : openSystemSettings,
+    resolveProblem: () =>
+      problem === 'updateFailed' ? refreshSchedule() : services.openSystemSettings(),
     dismissProblem: () => setProblem(undefined),
   };
   return <ReminderContext value={controls}>{children}</ReminderContext>;

@@ -50,7 +50,7 @@ export const AttemptRow = memo(function AttemptRow({ attempt }: Props): ReactEle
       trailing={
         <DeleteButton
           entryName={`${title}, ${subtitle}`}
-          question="Delete this from your history?"
+          question="Delete this entry?"
           consequence={`${title} (${subtitle}) will be removed for good. Your ${isPresenting ? 'mastery stays' : 'XP, streak and mastery stay'} the same.`}
           onDelete={() => dispatch(deleteAttempt(id))}
         />

@@ -6,6 +6,7 @@ import { ChoiceChips } from '../../components/ChoiceChips';
 import { EmptyState } from '../../components/EmptyState';
 import { ResetProgressButton } from '../../components/ResetProgressButton';
 import { Stack } from '../../components/Stack';
+import { useLayout } from '../../components/useLayout';
 import { formatCount } from '../../helpers/text/formatCount';
 import { useContent } from '../../providers/ContentProvider';
 import { useAppSelector } from '../../providers/StoreProvider';
@@ -13,6 +14,7 @@ import { useAppNavigation } from '../../providers/useAppNavigation';
 import { useProgressReset } from '../../providers/useProgressReset';
 import { selectHistory } from '../../store/selectors';
 import { SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
 import type { FinishedAttempt } from '../../types/attempts';
 import type { Topic } from '../../types/course';
 import type { CoachSession } from '../../types/learnerData';
@@ -21,9 +23,9 @@ import { MasteryRow } from './MasteryRow';
 import { WorkingRow } from './WorkingRow';
 
 const LIST_CHOICES = [
-  { value: 'history', label: 'Quiz history' },
-  { value: 'workings', label: 'Saved workings' },
-  { value: 'topics', label: 'Topics' },
+  { value: 'history', label: 'Quiz history', shortLabel: 'History' },
+  { value: 'workings', label: 'Saved workings', shortLabel: 'Workings' },
+  { value: 'topics', label: 'Topics', shortLabel: 'Topics' },
 ] as const;
 
 /** A list starts this short, so that years of history do not put the reset out of reach. */
@@ -43,6 +45,8 @@ function renderEntry(entry: Entry): ReactElement {
 export function ProgressList({ header }: { header: ReactNode }): ReactElement {
   const navigation = useAppNavigation();
   const resetProgress = useProgressReset();
+  const { isNarrow } = useLayout();
+  const { isPresenting } = useTheme();
   const { topics } = useContent();
   const history = useAppSelector(selectHistory);
   const workings = useAppSelector(state => state.coachSessions.items);
@@ -62,7 +66,10 @@ export function ProgressList({ header }: { header: ReactNode }): ReactElement {
           <ChoiceChips
             label="List to show"
             layout="fill"
-            choices={LIST_CHOICES}
+            choices={LIST_CHOICES.map(({ value, label, shortLabel }) => ({
+              value,
+              label: isNarrow || isPresenting ? shortLabel : label,
+            }))}
             value={listName}
             onChange={setListName}
           />

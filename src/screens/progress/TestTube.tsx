@@ -1,33 +1,41 @@
 import type { ReactElement } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAnimatedNumber } from '../../components/useAnimatedNumber';
+import { useLayout } from '../../components/useLayout';
 import { TOPIC_COLOURS } from '../../theme/colours';
 import { RADII, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import type { Topic } from '../../types/course';
 
 const TUBE_HEIGHT = 136;
+const LARGE_TUBE_HEIGHT = 240;
+const MIN_LARGE_WINDOW_HEIGHT = 600;
 
 type Props = { topic: Topic; masteryPct: number | undefined };
 
 export function TestTube({ topic, masteryPct }: Props): ReactElement {
   const { colours } = useTheme();
-  const translateY = useAnimatedNumber(TUBE_HEIGHT * (1 - (masteryPct ?? 0) / 100), {
-    initialValue: TUBE_HEIGHT,
+  const { isWide } = useLayout();
+  const { height: windowHeight } = useWindowDimensions();
+  const isLarge = isWide && windowHeight >= MIN_LARGE_WINDOW_HEIGHT;
+  const height = isLarge ? LARGE_TUBE_HEIGHT : TUBE_HEIGHT;
+  const labelStyle = [styles.label, !isLarge && styles.fixedSize];
+  const translateY = useAnimatedNumber(height * (1 - (masteryPct ?? 0) / 100), {
+    initialValue: height,
     durationMs: 700,
   });
   return (
     <Stack fills isCentred>
-      <Text preset="captionLabel" allowFontScaling={false} style={styles.label}>
+      <Text preset="captionLabel" allowFontScaling={false} style={labelStyle}>
         {masteryPct ?? '–'}
       </Text>
       <View style={[styles.rim, { backgroundColor: colours.inputBorder }]} />
       <View
         style={[
           styles.glass,
-          { backgroundColor: colours.surfaceMuted, borderColor: colours.inputBorder },
+          { height, backgroundColor: colours.surfaceMuted, borderColor: colours.inputBorder },
         ]}
       >
         <Animated.View
@@ -40,7 +48,7 @@ export function TestTube({ topic, masteryPct }: Props): ReactElement {
           <View style={[styles.bubble, styles.lowerBubble, { backgroundColor: colours.onHero }]} />
         </Animated.View>
       </View>
-      <Text preset="caption" colour="textMuted" allowFontScaling={false} style={styles.label}>
+      <Text preset="caption" colour="textMuted" allowFontScaling={false} style={labelStyle}>
         {topic.order}
       </Text>
     </Stack>
@@ -48,13 +56,13 @@ export function TestTube({ topic, masteryPct }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Ten labels share the width, so they keep their size. The topic rows give the values in full.
-  label: { fontSize: 12, lineHeight: 16, marginVertical: SPACING.xs },
+  label: { marginVertical: SPACING.xs },
+  // Ten labels share a phone's width, so they cannot grow. The topic rows repeat the values.
+  fixedSize: { fontSize: 12, lineHeight: 16 },
   rim: { width: '88%', maxWidth: 42, height: 1.5, borderRadius: RADII.pill },
   glass: {
     width: '70%',
     maxWidth: 34,
-    height: TUBE_HEIGHT,
     marginBottom: 2,
     borderWidth: 1,
     borderTopWidth: 0,
@@ -62,7 +70,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: RADII.card,
     overflow: 'hidden',
   },
-  liquid: { height: TUBE_HEIGHT },
+  liquid: { flex: 1 },
   bubble: { position: 'absolute', aspectRatio: 1, borderRadius: RADII.pill, opacity: 0.5 },
   upperBubble: { top: 14, left: '25%', width: 4 },
   lowerBubble: { top: 38, left: '50%', width: 6 },

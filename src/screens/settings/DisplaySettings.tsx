@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChoiceChips } from '../../components/ChoiceChips';
-import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
@@ -13,6 +12,7 @@ import { formatQuantity } from '../../helpers/units/formatQuantity';
 import { useAppDispatch, useAppSelector } from '../../providers/StoreProvider';
 import { changeSettings } from '../../store/settingsSlice';
 import { SPACING } from '../../theme/metrics';
+import { SettingIcon } from './SettingIcon';
 
 const DECIMAL_PLACE_CHOICES = ([2, 3, 4] as const).map(value => ({
   value,
@@ -32,13 +32,13 @@ export function DisplaySettings(): ReactElement {
           isInCard
           title="Presentation mode"
           subtitle="For a projector: larger text, working step by step and no rewards"
-          leading={<IconTile icon="presentation" colour="violet" />}
+          leading={<SettingIcon icon="presentation" colour="violet" />}
           isOn={presentationMode}
           onChange={isOn => dispatch(changeSettings({ presentationMode: isOn }))}
         />
         <Stack gap="md" style={styles.decimalPlaces}>
           <Row gap="md">
-            <IconTile icon="decimal" colour="teal" />
+            <SettingIcon icon="decimal" colour="teal" />
             <Stack fills>
               <Text preset="label">Decimal places</Text>
               <Text preset="secondary" colour="textMuted">

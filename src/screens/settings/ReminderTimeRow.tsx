@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Stack } from '../../components/Stack';
 import { useServices } from '../../providers/ServicesProvider';
@@ -9,6 +8,7 @@ import { useAppDispatch, useAppSelector } from '../../providers/StoreProvider';
 import { changeSettings } from '../../store/settingsSlice';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
+import { SettingIcon } from './SettingIcon';
 
 export function ReminderTimeRow(): ReactElement {
   const { TimePicker } = useServices();
@@ -30,7 +30,7 @@ export function ReminderTimeRow(): ReactElement {
       <ListRow
         title="Time"
         subtitle={reminderTime}
-        leading={<IconTile icon="clock-outline" colour="orange" />}
+        leading={<SettingIcon icon="clock-outline" colour="orange" />}
         onPress={() => setIsPicking(!isPicking)}
       />
       {/* Android's picker is a dialog with its own buttons. The others are inline. */}

@@ -1,0 +1,99 @@
+import { screen } from '@testing-library/react-native';
+import { playAttempt } from '../../../dev/samples/playAttempt';
+import { SAMPLE_COACH_SESSIONS } from '../../../dev/samples/sampleCoachSessions';
+import { saveCoachSession } from '../../../src/store/savedItemThunks';
+import { startQuiz } from '../../../src/store/startThunks';
+import { pressControl, renderApp } from '../../support/renderApp';
+
+const HISTORY_ENTRY = /^Today · 4 of 5 · \+40\sXP$/;
+
+function takeQuiz(store) {
+  store.dispatch(startQuiz({ kind: 'topic', topicId: 'energy' }, { topicId: 'energy' }, 5));
+  store.dispatch(playAttempt('quiz', [true, true, false, true, true]));
+}
+
+async function renderProgress(options) {
+  const app = await renderApp(options);
+  await pressControl('Progress');
+  return app;
+}
+
+it('leads from an empty history to Practice', async () => {
+  await renderProgress();
+
+  await pressControl('Take a quiz');
+
+  expect(screen.getByRole('tab', { name: 'Practice' })).toBeSelected();
+});
+
+it('describes the chart to screen readers', async () => {
+  await renderProgress({ prepare: takeQuiz });
+
+  expect(screen.getByRole('img', { name: /Energy changes: 80% mastery/ })).toBeOnTheScreen();
+});
+
+it('sets up a quiz on the weakest topic', async () => {
+  await renderProgress({ prepare: takeQuiz });
+
+  await pressControl('Practise');
+
+  expect(screen.getByRole('button', { name: 'Start quiz' })).toBeOnTheScreen();
+  expect(screen.getByText('Energy changes')).toBeOnTheScreen();
+});
+
+it('opens a topic from its row', async () => {
+  await renderProgress({ prepare: takeQuiz });
+  await pressControl('Topics', 'radio');
+
+  await pressControl('80% mastery');
+
+  expect(screen.getByRole('button', { name: 'Quiz this topic' })).toBeOnTheScreen();
+});
+
+it('opens the answers of a history entry', async () => {
+  await renderProgress({ prepare: takeQuiz });
+
+  await pressControl(HISTORY_ENTRY);
+
+  expect(screen.getByText('Answer 1 of 5')).toBeOnTheScreen();
+});
+
+it('keeps a history entry when its deletion is cancelled', async () => {
+  await renderProgress({ prepare: takeQuiz });
+
+  await pressControl(/^Delete Energy changes/);
+  await pressControl('Cancel');
+
+  expect(screen.getByText(HISTORY_ENTRY)).toBeOnTheScreen();
+});
+
+it('keeps the XP and mastery of a deleted history entry', async () => {
+  await renderProgress({ prepare: takeQuiz });
+
+  await pressControl(/^Delete Energy changes/);
+  await pressControl(/^Delete$/);
+
+  expect(screen.getByText('No quizzes yet')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Total XP: 40')).toBeOnTheScreen();
+  expect(screen.getByText('Weakest topic · 80%')).toBeOnTheScreen();
+});
+
+it('reopens a saved working in its coach', async () => {
+  const [session] = SAMPLE_COACH_SESSIONS;
+  await renderProgress({ prepare: store => store.dispatch(saveCoachSession(session)) });
+  await pressControl('Saved workings', 'radio');
+
+  await pressControl(session.label);
+
+  expect(screen.getByText('Moles coach')).toBeOnTheScreen();
+  expect(screen.getAllByText(/0\.10/)).not.toEqual([]);
+});
+
+it('mounts only a few rows of a long history', async () => {
+  await renderProgress({ learner: 'attempts3000' });
+
+  await pressControl('Show all 3,000');
+
+  expect(screen.queryByText(/^Show all/)).not.toBeOnTheScreen();
+  expect(screen.getAllByLabelText(/^Delete /).length).toBeLessThan(30);
+});
