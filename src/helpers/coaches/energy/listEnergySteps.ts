@@ -40,26 +40,29 @@ function listUnknownBondSteps(
     return total.includes('+') ? `(${total})` : total;
   };
   const { energyChange, energies } = solution;
-  const brokenTotal = sumKnownEnergies(solution.broken, solution);
-  const madeTotal = sumKnownEnergies(solution.made, solution);
+  const knownChange = subtractEnergies(
+    sumKnownEnergies(solution.broken, solution),
+    sumKnownEnergies(solution.made, solution),
+  );
   const netCount = countNetBroken(solution, bond);
   const unknownCount = Math.abs(netCount);
-  const knownChange = subtractEnergies(brokenTotal, madeTotal);
+  const term = formatUnknownTerm(unknownCount);
   const [minuend, subtrahend] =
     netCount > 0 ? [energyChange, knownChange] : [knownChange, energyChange];
   const unknownTotal = formatExactNumber(subtractEnergies(minuend, subtrahend));
-  const knownLine =
-    brokenTotal > 0 && madeTotal > 0
-      ? `The known bonds give ${formatSubtraction(brokenTotal, madeTotal)} = ${formatExactNumber(knownChange)}. `
-      : '';
+
+  const change = formatEnergyChange(energyChange);
+  const difference = `${formatOperand('broken')} − ${formatOperand('made')}`;
+  const simplifiedDifference = `${formatExactNumber(knownChange)} ${netCount > 0 ? '+' : '−'} ${term}`;
+  const needsSimplifying = difference.includes('(');
   const answer = formatResult(getBondEnergy(bond, energies), decimalPlaces);
   return [
-    `ΔH = bonds broken − bonds made, where X is the ${bond} bond energy.\n**${formatEnergyChange(energyChange)} = ${formatOperand('broken')} − ${formatOperand('made')}**`,
-    `${knownLine}Rearrange to get ${formatUnknownTerm(unknownCount)} on its own.\n**${formatUnknownTerm(unknownCount)} = ${formatSubtraction(minuend, subtrahend)} = ${unknownTotal} kJ/mol**`,
-    ...(unknownCount > 1
-      ? [`Divide to find one bond.\n**X = ${unknownTotal} ÷ ${unknownCount} = ${answer} kJ/mol**`]
-      : []),
-  ];
+    `ΔH = bonds broken − bonds made, where X is the ${bond} bond energy.\n**${change} = ${difference}**`,
+    needsSimplifying && `Collect like terms.\n**${change} = ${simplifiedDifference}**`,
+    `Rearrange to get ${term} on its own.\n**${term} = ${formatSubtraction(minuend, subtrahend)} = ${unknownTotal} kJ/mol**`,
+    unknownCount > 1 &&
+      `Divide to find one bond.\n**X = ${unknownTotal} ÷ ${unknownCount} = ${answer} kJ/mol**`,
+  ].filter(step => step !== false);
 }
 
 /** Each step is rich text: an instruction, then its sum in emphasis. */

@@ -3,14 +3,14 @@ import { listIndexes } from '../../figures/geometry';
 
 /** Lengths in the particle box are in scene units, which the screen scales to its width. */
 export const BOX_WIDTH = 320;
-export const BOX_HEIGHT = 160;
+export const BOX_HEIGHT = 136;
 export const PARTICLE_RADIUS = 4;
 export const GRAIN_SIZE = 12;
 
 const LUMP_GRAINS_PER_SIDE = 4;
 const FLOOR_GAP = 3;
 /** Every second grain of powder is suspended this far above the floor. */
-const SUSPENSION_HEIGHT = 34;
+const SUSPENSION_HEIGHT = 30;
 
 /** Splits the same 16 grains into square pieces. Each level doubles their total perimeter. */
 export function layOutPieces(surfaceAreaIndex: number): Box[] {

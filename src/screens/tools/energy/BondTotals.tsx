@@ -40,7 +40,11 @@ export function BondTotals({ solution, hasTotals }: Props): ReactElement {
               accessible
               wraps
               justify="space-between"
-              style={[styles.total, { borderColor: colours.border }]}
+              style={[
+                styles.total,
+                solution.unknownBond !== undefined && styles.algebraicTotal,
+                { borderColor: colours.border },
+              ]}
             >
               <Text preset="secondaryLabel">{totalLabel}</Text>
               <Text preset="secondaryLabel">
@@ -58,4 +62,5 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, flexShrink: 1, padding: SPACING.md },
   rows: { flexGrow: 1 },
   total: { rowGap: 0, paddingTop: SPACING.sm, borderTopWidth: 1 },
+  algebraicTotal: { flexDirection: 'column', alignItems: 'flex-start' },
 });

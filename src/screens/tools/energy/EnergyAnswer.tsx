@@ -30,7 +30,7 @@ export function EnergyAnswer({ solution, result }: Props): ReactElement {
         icon={ICONS[classifyEnergyChange(solution.energyChange)]}
         value={result.valueText}
         unit="kJ/mol"
-        note={`${result.roundingNote}\n${result.reason}`}
+        note={`${result.reason}\n${result.roundingNote}`}
       />
       {result.isUnlikely && <UnlikelyValueNotice />}
       <FigureCard figure={figure} getDrawing={getDrawing} />

@@ -7,7 +7,7 @@ import { Text } from '../../../components/Text';
 import { TwoPanes } from '../../../components/TwoPanes';
 import type { EnergyForm, EnergyRoute } from '../../../types/energy';
 import { CoachHeader } from '../CoachHeader';
-import { CoachStep } from '../CoachStep';
+import { StepSection } from '../StepSection';
 import { BondList } from './BondList';
 import { EnergyValueField } from './EnergyValueField';
 import { ReactionPicker } from './ReactionPicker';
@@ -48,7 +48,7 @@ export function EnergyFormPage({ editor, onCalculate }: Props): ReactElement {
       <TwoPanes
         first={
           <>
-            <CoachStep number={1} title="What are you given?">
+            <StepSection stepNumber={1} title="What are you given?">
               <ChoiceChips
                 label="What are you given?"
                 layout="fill"
@@ -59,9 +59,9 @@ export function EnergyFormPage({ editor, onCalculate }: Props): ReactElement {
               <Text preset="secondary" colour="textMuted">
                 {ROUTE_RULES[form.route]}
               </Text>
-            </CoachStep>
+            </StepSection>
             {hasBonds && (
-              <CoachStep number={2} title="What are you finding?">
+              <StepSection stepNumber={2} title="What are you finding?">
                 <ChoiceChips
                   label="What are you finding?"
                   layout="fill"
@@ -69,12 +69,12 @@ export function EnergyFormPage({ editor, onCalculate }: Props): ReactElement {
                   value={form.unknown}
                   onChange={unknown => setForm({ ...form, unknown })}
                 />
-              </CoachStep>
+              </StepSection>
             )}
           </>
         }
         second={
-          <CoachStep number={hasBonds ? 3 : 2} title="What do you know?">
+          <StepSection stepNumber={hasBonds ? 3 : 2} title="What do you know?">
             {hasBonds ? (
               <>
                 <ReactionPicker editor={editor} />
@@ -102,7 +102,7 @@ export function EnergyFormPage({ editor, onCalculate }: Props): ReactElement {
               label="Activation energy (optional)"
               hint={`The rise from the reactants to the peak.${hasBonds ? ' It is not the total for bonds broken.' : ''}`}
             />
-          </CoachStep>
+          </StepSection>
         }
       />
     </Screen>

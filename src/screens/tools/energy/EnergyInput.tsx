@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { NumberField } from '../../../components/NumberField';
 import type { TextFieldProps } from '../../../components/TextField';
-import { getShownIssue, type EnergyEditor } from './useEnergyEditor';
+import type { EnergyEditor } from './useEnergyEditor';
 
 type Props = TextFieldProps & { editor: EnergyEditor; name: string };
 
 /** The input alone. `EnergyIssueMessage` shows its issue, wherever there is room for the text. */
 export function EnergyInput({ editor, name, ...fieldProps }: Props): ReactElement {
-  const issue = getShownIssue(editor, name);
+  const issue = editor.getFieldIssue(name);
   return (
     <NumberField
       {...fieldProps}

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { FieldMessage } from '../../../components/FieldMessage';
 import { acceptFieldText } from '../../../helpers/coaches/energy/energyForm';
 import { UnlikelyValueNotice } from '../UnlikelyValueNotice';
-import { getShownIssue, type EnergyEditor } from './useEnergyEditor';
+import type { EnergyEditor } from './useEnergyEditor';
 
 type Props = { editor: EnergyEditor; name: string };
 
 export function EnergyIssueMessage({ editor, name }: Props): ReactElement | null {
-  const issue = getShownIssue(editor, name);
+  const issue = editor.getFieldIssue(name);
   if (!issue) {
     return null;
   }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { EMPTY_ENERGY_FORM, setFieldText } from '../../../helpers/coaches/energy/energyForm';
 import { readEnergySetup } from '../../../helpers/coaches/energy/energySetup';
@@ -6,11 +6,14 @@ import { listEnergyFields } from '../../../helpers/coaches/energy/listEnergyFiel
 import { solveEnergyForm } from '../../../helpers/coaches/energy/solveEnergyForm';
 import type { CoachSetup } from '../../../types/coachSetup';
 import type { EnergyForm, EnergyIssue, EnergySolution } from '../../../types/energy';
+import { useIsSettled } from '../useIsSettled';
 
 export type EnergyEditor = {
   form: EnergyForm;
   solution?: EnergySolution;
   issues: Record<string, EnergyIssue>;
+  /** Withholds the issue of a field that is still being typed, or has never been edited. */
+  getFieldIssue(name: string): EnergyIssue | undefined;
   /** The field that the number keys edit, from its focus until the keyboard closes. */
   activeName?: string;
   setActiveName(name: string | undefined): void;
@@ -26,22 +29,20 @@ export function useEnergyEditor(setup: CoachSetup | undefined): EnergyEditor {
     return () => subscription.remove();
   }, []);
 
-  const outcome = solveEnergyForm(form);
+  const outcome = useMemo(() => solveEnergyForm(form), [form]);
+  const issues = outcome.ok ? {} : outcome.error;
+  const isSettled = useIsSettled(JSON.stringify(form.texts));
   return {
     form,
     solution: outcome.ok ? outcome.value : undefined,
-    issues: outcome.ok ? {} : outcome.error,
+    issues,
+    getFieldIssue: name =>
+      form.texts[name] === undefined || (name === activeName && !isSettled)
+        ? undefined
+        : issues[name],
     activeName: listEnergyFields(form).find(({ name }) => name === activeName)?.name,
     setActiveName,
     setForm,
     setText: (name, text) => setForm(current => setFieldText(current, name, text)),
   };
-}
-
-/** A field that has never been edited blocks Calculate without being marked as an error. */
-export function getShownIssue(
-  { form, issues }: EnergyEditor,
-  name: string,
-): EnergyIssue | undefined {
-  return form.texts[name] === undefined ? undefined : issues[name];
 }

@@ -5,6 +5,7 @@ import { FieldMessage } from '../../../components/FieldMessage';
 import { Text } from '../../../components/Text';
 import type { FieldState } from '../../../types/quantityCoach';
 import { CorrectionChips } from '../CorrectionChips';
+import { UnlikelyValueNotice } from '../UnlikelyValueNotice';
 import type { FieldFeedback } from './useFieldFeedback';
 import type { QuantityEditor } from './useQuantityEditor';
 
@@ -14,7 +15,7 @@ type Props = { state: FieldState; feedback: FieldFeedback; editor: QuantityEdito
 export function FieldNotes({ state, feedback: { tone, message }, editor }: Props): ReactElement {
   return (
     <>
-      {message && tone && <FieldMessage message={message} tone={tone} />}
+      {message && tone === 'error' && <FieldMessage message={message} tone={tone} />}
       {message && !tone && (
         <Text preset="secondary" colour="textMuted">
           {message}
@@ -27,19 +28,12 @@ export function FieldNotes({ state, feedback: { tone, message }, editor }: Props
         />
       )}
       {state.mayMeanCm3 && <FieldMessage message="Did you mean cm³?" tone="warning" />}
-      {(state.mayMeanCm3 || tone === 'warning') && (
+      {state.mayMeanCm3 && (
         <ChipRow>
-          {state.mayMeanCm3 && (
-            <Chip
-              label="Change to cm³"
-              onPress={() => editor.changeField(state, { unit: 'cm³' })}
-            />
-          )}
-          {tone === 'warning' && (
-            <Chip label="Use this value anyway" onPress={() => editor.acceptValue(state)} />
-          )}
+          <Chip label="Change to cm³" onPress={() => editor.changeField(state, { unit: 'cm³' })} />
         </ChipRow>
       )}
+      {tone === 'warning' && <UnlikelyValueNotice onAccept={() => editor.acceptValue(state)} />}
     </>
   );
 }

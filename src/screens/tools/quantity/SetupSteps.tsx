@@ -11,7 +11,7 @@ import { FormulaKeys } from '../FormulaKeys';
 import { BuretteReadings } from './BuretteReadings';
 import { QuantityField } from './QuantityField';
 import { ReactionPicker } from './ReactionPicker';
-import { StepSection } from './StepSection';
+import { StepSection } from '../StepSection';
 import type { QuantityEditor } from './useQuantityEditor';
 
 const TITRE_SOURCES = [

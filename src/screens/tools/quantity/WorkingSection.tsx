@@ -10,7 +10,7 @@ import type {
 import { OwnAnswerView } from './OwnAnswerView';
 import { RoutePlan } from './RoutePlan';
 import { SolutionView } from './SolutionView';
-import { StepSection } from './StepSection';
+import { StepSection } from '../StepSection';
 import type { OwnAnswer } from './useOwnAnswer';
 
 type Props = {

@@ -30,6 +30,7 @@ export function FactorSlider({ factor, levelIndex, onChange }: Props): ReactElem
   return (
     <View
       accessible
+      style={styles.row}
       // `role="slider"` does not give the adjustable trait on iOS.
       accessibilityRole="adjustable"
       aria-label={name}
@@ -69,6 +70,7 @@ export function FactorSlider({ factor, levelIndex, onChange }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
+  row: { marginBottom: -SPACING.xs },
   labels: { rowGap: 0, marginBottom: -SPACING.sm },
   slider: { height: MIN_TOUCH_SIZE },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Row } from '../../../components/Row';
@@ -6,6 +7,7 @@ import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { formatMultiplier, getBarFraction } from '../../../helpers/coaches/rates/rateMultipliers';
 import type { ColourName } from '../../../theme/colours';
+import { SPACING } from '../../../theme/metrics';
 import type { RateMultipliers } from '../../../types/rates';
 
 const BARS: { name: keyof RateMultipliers; label: string; colour: ColourName }[] = [
@@ -16,7 +18,7 @@ const BARS: { name: keyof RateMultipliers; label: string; colour: ColourName }[]
 
 export function RateBars({ multipliers }: { multipliers: RateMultipliers }): ReactElement {
   return (
-    <Card>
+    <Card style={styles.card}>
       {BARS.map(({ name, label, colour }) => (
         <Stack
           key={name}
@@ -45,3 +47,5 @@ export function RateBars({ multipliers }: { multipliers: RateMultipliers }): Rea
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingVertical: SPACING.md } });

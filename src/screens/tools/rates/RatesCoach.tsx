@@ -1,4 +1,5 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { FigureCard } from '../../../components/figures/FigureCard';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
@@ -20,6 +21,7 @@ import {
 } from '../../../helpers/coaches/rates/rateMultipliers';
 import { createRatesSetup, readRatesSetup } from '../../../helpers/coaches/rates/ratesSetup';
 import { useContent } from '../../../providers/ContentProvider';
+import { SPACING } from '../../../theme/metrics';
 import type { CoachSetup } from '../../../types/coachSetup';
 import type { RateFactor } from '../../../types/rates';
 import { CoachHeader } from '../CoachHeader';
@@ -83,7 +85,7 @@ export function RatesCoach({ setup }: { setup?: CoachSetup }): ReactElement {
         second={
           <>
             {isWide && bars}
-            <Stack>
+            <Stack style={styles.controls}>
               {SLIDER_FACTORS.map(factor => (
                 <FactorSlider
                   key={factor}
@@ -115,3 +117,6 @@ export function RatesCoach({ setup }: { setup?: CoachSetup }): ReactElement {
     </Screen>
   );
 }
+
+// The switch's touch target already leaves space below it.
+const styles = StyleSheet.create({ controls: { marginBottom: -SPACING.md } });

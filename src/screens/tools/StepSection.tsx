@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '../../../components/Row';
-import { Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
-import { RADII } from '../../../theme/metrics';
-import { useTheme } from '../../../theme/theme';
+import { Row } from '../../components/Row';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { RADII } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
 
 type Props = { stepNumber: number; title: string; children: ReactNode };
 
