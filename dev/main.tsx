@@ -24,9 +24,9 @@ function addRenderFault(content: Content): Content {
 
 async function startPreview(container: HTMLElement): Promise<void> {
   const content = createContent(CONTENT_FILES);
-  const services = await createPreviewServices(content);
   // A phone has its fonts from the start, so no screen should have to fetch one.
-  await Promise.all([...document.fonts].map(font => font.load()));
+  document.fonts.forEach(font => void font.load());
+  const services = await createPreviewServices(content);
   createRoot(container).render(
     <PhoneInsets>
       <App services={services} content={addRenderFault(content)} />

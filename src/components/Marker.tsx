@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColourName } from '../theme/colours';
 import { useTheme } from '../theme/theme';
@@ -8,7 +8,7 @@ import { Text } from './Text';
 type Props = { text?: string; icon?: IconName; colour?: ColourName; surface?: ColourName };
 
 /** The small square that holds a step's number, an option's letter, or a tick or cross. */
-export function Marker({
+export const Marker = memo(function Marker({
   text,
   icon,
   colour = 'textMuted',
@@ -26,7 +26,7 @@ export function Marker({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   marker: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { getPlainText, parseSpans } from '../helpers/notes/noteMarkup';
 import { getSpokenText } from '../helpers/text/getSpokenText';
@@ -13,7 +13,11 @@ type Props = Omit<AppTextProps, 'children'> & {
   onTermPress?: (termId: string) => void;
 };
 
-export function RichText({ children, onTermPress, ...textProps }: Props): ReactElement {
+export const RichText = memo(function RichText({
+  children,
+  onTermPress,
+  ...textProps
+}: Props): ReactElement {
   const { colours } = useTheme();
   return (
     <Text aria-label={getSpokenText(getPlainText(children))} {...textProps}>
@@ -40,7 +44,7 @@ export function RichText({ children, onTermPress, ...textProps }: Props): ReactE
       })}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   emphasis: { fontFamily: FONTS.semiBold },

@@ -42,8 +42,10 @@ export function Screen({
   const contentRef = useRef<View>(null);
   const activeScrollRef = scrollRef ?? ownScrollRef;
   useRevealFocusedField(activeScrollRef, contentRef);
+  const shownScrollKey = useRef(scrollKey);
   useEffect(() => {
-    if (scrollKey !== undefined) {
+    if (scrollKey !== shownScrollKey.current) {
+      shownScrollKey.current = scrollKey;
       activeScrollRef.current?.scrollTo({ y: 0, animated: false });
     }
   }, [activeScrollRef, scrollKey]);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Topic } from '../types/course';
+import { BelowFold } from './BelowFold';
 import { ListCard } from './ListCard';
 import { Section } from './Section';
 import { TwoPanes } from './TwoPanes';
@@ -20,7 +21,7 @@ export function TopicsByPaper({ topics, renderTopic }: Props): ReactElement {
   return (
     <TwoPanes
       first={renderPaper('Paper 1', topics.slice(0, PAPER_ONE_TOPIC_COUNT))}
-      second={renderPaper('Paper 2', topics.slice(PAPER_ONE_TOPIC_COUNT))}
+      second={<BelowFold>{renderPaper('Paper 2', topics.slice(PAPER_ONE_TOPIC_COUNT))}</BelowFold>}
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { BelowFold } from '../../components/BelowFold';
 import { ChallengeCard } from '../../components/ChallengeCard';
 import { Screen } from '../../components/Screen';
 import { TwoPanes } from '../../components/TwoPanes';
@@ -37,7 +38,11 @@ export function HomeScreen(): ReactElement {
             <CoachTiles />
           </>
         }
-        second={<TopicShortcuts />}
+        second={
+          <BelowFold>
+            <TopicShortcuts />
+          </BelowFold>
+        }
       />
     </Screen>
   );

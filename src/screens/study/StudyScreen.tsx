@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
@@ -17,12 +17,11 @@ export function StudyScreen(): ReactElement {
   const { listNotes, listTerms } = useContent();
   const level = useAppSelector(selectCourseLevel);
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const getIndex = useMemo(
     () => computeOnce(() => createStudyIndex(listNotes(), listTerms(), level)),
     [listNotes, listTerms, level],
   );
-  const isSearching = deferredQuery.trim() !== '';
+  const isSearching = query.trim() !== '';
   return (
     <Screen
       isTab
@@ -46,9 +45,7 @@ export function StudyScreen(): ReactElement {
       <View style={isSearching ? styles.hidden : styles.fill}>
         <TopicBrowser />
       </View>
-      {isSearching && (
-        <SearchResults query={deferredQuery} getIndex={getIndex} onQueryChange={setQuery} />
-      )}
+      {isSearching && <SearchResults query={query} getIndex={getIndex} onQueryChange={setQuery} />}
     </Screen>
   );
 }

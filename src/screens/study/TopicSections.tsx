@@ -9,6 +9,7 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useIsFirstFrame } from '../../components/useIsFirstFrame';
 import { isInCourse } from '../../helpers/course/isInCourse';
 import { useContent } from '../../providers/ContentProvider';
 import { useAppSelector } from '../../providers/StoreProvider';
@@ -30,6 +31,12 @@ function useCourseNotes<Kind extends Note['kind']>(kind: Kind): NoteOfKind<Kind>
     .filter((note): note is NoteOfKind<Kind> => note.kind === kind && isInCourse(note, level));
 }
 
+const SCREENFUL_ROW_COUNT = 6;
+
+function useFirstScreenful<Item>(items: Item[]): Item[] {
+  return useIsFirstFrame() ? items.slice(0, SCREENFUL_ROW_COUNT) : items;
+}
+
 function EntryTitle({ title, tags }: { title: string; tags: CourseTags }): ReactElement {
   return (
     <Row gap="xs" wraps>
@@ -42,7 +49,7 @@ function EntryTitle({ title, tags }: { title: string; tags: CourseTags }): React
 }
 
 export function NotesSection({ topic }: Props): ReactElement[] {
-  const notes = useCourseNotes('note');
+  const notes = useFirstScreenful(useCourseNotes('note').filter(note => note.topicId === topic.id));
   return topic.subtopics.flatMap(subtopic => {
     const subtopicNotes = notes.filter(note =>
       subtopic.sections.some(section => section.specRef === note.specRef),
@@ -81,9 +88,10 @@ export function DefinitionsSection({ topic }: Props): ReactElement {
   const terms = useContent()
     .listTerms()
     .filter(term => term.topicId === topic.id && isInCourse(term, level));
+  const shownTerms = useFirstScreenful(terms);
   return (
     <ListCard>
-      {terms.map(term => (
+      {shownTerms.map(term => (
         <Stack key={term.id} gap="xs" style={styles.entry}>
           <EntryTitle title={term.term} tags={term} />
           <RichText colour="textMuted">{term.definition}</RichText>

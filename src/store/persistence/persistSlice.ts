@@ -1,5 +1,5 @@
 import type { Reducer } from '@reduxjs/toolkit';
-import { persistReducer, type PersistedState } from 'redux-persist';
+import { FLUSH, persistReducer, type PersistedState } from 'redux-persist';
 import type { SliceName } from '../../types/learnerData';
 import { resetLearnerData } from '../events';
 import type { SliceStorage } from './createSliceStorage';
@@ -37,5 +37,9 @@ export function persistSlice<State>(
     },
     (state, action) => reducer(resetLearnerData.match(action) ? undefined : state, action),
   );
-  return persistedReducer as unknown as Reducer<State>;
+  return (state, action) => {
+    const nextState = persistedReducer(state as Parameters<typeof persistedReducer>[0], action);
+    // redux-persist copies the slice on every flush, which would invalidate memoised selectors.
+    return action.type === FLUSH && state ? state : nextState;
+  };
 }
