@@ -11,7 +11,10 @@ export function isFullyAnswered({ questionIds, answers }: ActiveAttempt): boolea
   return answers.length > 0 && answers.length >= questionIds.length;
 }
 
-export function isExpired({ source, startedAt }: ActiveAttempt, now: Date): boolean {
+export function isExpired(
+  { source, startedAt }: Pick<ActiveAttempt, 'source' | 'startedAt'>,
+  now: Date,
+): boolean {
   return source.kind === 'challenge'
     ? source.date < getLocalDate(now)
     : now.getTime() - startedAt >= QUIZ_RESUME_WINDOW_MS;
