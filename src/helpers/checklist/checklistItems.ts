@@ -6,16 +6,17 @@ import { listCourseSections } from '../course/courseSections';
 /** A section is secure after this many consecutive correct answers, which guessing rarely gives. */
 export const SECURE_RUN_LENGTH = 3;
 
-/** The number of consecutive correct answers at the end of `results`. */
-function getCorrectRunLength(results: boolean[]): number {
-  return results.length - 1 - results.lastIndexOf(false);
+/** The number of further correct answers that would make a section with `results` secure. */
+export function countAnswersToSecure(results: boolean[]): number {
+  const correctRunLength = results.length - 1 - results.lastIndexOf(false);
+  return Math.max(SECURE_RUN_LENGTH - correctRunLength, 0);
 }
 
 function getSectionStatus(results: boolean[]): SectionStatus {
   if (results.length === 0) {
     return 'notStarted';
   }
-  return getCorrectRunLength(results) >= SECURE_RUN_LENGTH ? 'secure' : 'needsWork';
+  return countAnswersToSecure(results) === 0 ? 'secure' : 'needsWork';
 }
 
 /** One item for each section of `topic` at `level`, in course order. */

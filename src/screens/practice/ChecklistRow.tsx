@@ -4,6 +4,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { STATUS_APPEARANCE } from '../../components/statusAppearance';
 import { Text } from '../../components/Text';
+import { countAnswersToSecure } from '../../helpers/checklist/checklistItems';
 import { getSpokenText } from '../../helpers/text/getSpokenText';
 import { useAppNavigation } from '../../providers/useAppNavigation';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
@@ -11,22 +12,22 @@ import { useTheme } from '../../theme/theme';
 import type { ChecklistItem } from '../../types/checklist';
 import { useSectionNotes } from './useSectionNotes';
 
-function describeResults(results: boolean[]): string {
-  return results.length === 0
-    ? ''
-    : ` · ${results.filter(Boolean).length} of ${results.length} right`;
+function describeStatus({ status, results }: ChecklistItem): string {
+  const { label } = STATUS_APPEARANCE[status];
+  return status === 'needsWork' ? `${label} · ${countAnswersToSecure(results)} to go` : label;
 }
 
 /** The row opens the section's first note, and its button opens the section's questions. */
 export const ChecklistRow = memo(function ChecklistRow({
-  item: { topicId, section, status, results },
+  item,
 }: {
   item: ChecklistItem;
 }): ReactElement {
+  const { topicId, section, status } = item;
   const navigation = useAppNavigation();
   const { colours } = useTheme();
   const [firstNote] = useSectionNotes(section.specRef);
-  const { label, icon, colour } = STATUS_APPEARANCE[status];
+  const { icon, colour } = STATUS_APPEARANCE[status];
   const openQuiz = (): void =>
     navigation.navigate('QuizSetup', { topicId, specRef: section.specRef });
   return (
@@ -35,7 +36,7 @@ export const ChecklistRow = memo(function ChecklistRow({
       leading={<Icon name={icon} colour={colour} />}
       detail={
         <Text preset="secondary" colour={colour}>
-          {`${label}${describeResults(results)}`}
+          {describeStatus(item)}
         </Text>
       }
       trailing={

@@ -66,36 +66,46 @@ export function ScopePicker({ topic, level, initialScope, scope, onChange }: Pro
     );
   }
 
+  const wholeTopicOption = renderOption(
+    { kind: 'topic' },
+    'Whole topic',
+    'Counts for your best score',
+  );
   return (
     <Section title="Questions from" isMinor>
-      <ListCard>
-        {initialScope.kind === 'section' &&
-          renderOption(initialScope, getSectionTitle(topic, initialScope.specRef), 'One section')}
-        {renderOption({ kind: 'topic' }, 'Whole topic', 'Counts for your best score')}
-        {subtopics.length > 1 &&
-          renderOption(
-            { kind: 'subtopics', subtopicIds: [] },
-            'Choose subtopics',
-            'Pick one or more',
+      {initialScope.kind === 'section' ? (
+        <ListCard>
+          {renderOption(initialScope, getSectionTitle(topic, initialScope.specRef), 'One section')}
+          {wholeTopicOption}
+        </ListCard>
+      ) : (
+        <ListCard>
+          {wholeTopicOption}
+          {subtopics.length > 1 &&
+            renderOption(
+              { kind: 'subtopics', subtopicIds: [] },
+              'Choose subtopics',
+              'Pick one or more',
+            )}
+          {scope.kind === 'subtopics' &&
+            subtopics.map(subtopic => (
+              <View key={subtopic.id} style={styles.subtopic}>
+                <SubtopicRow
+                  subtopic={subtopic}
+                  subtopicIds={scope.subtopicIds}
+                  onChange={subtopicIds => onChange({ kind: 'subtopics', subtopicIds })}
+                />
+              </View>
+            ))}
+          {practicals.map(({ practicalId, title }) =>
+            renderOption(
+              { kind: 'practical', practicalId },
+              title,
+              `Required practical ${getPracticalNumber(practicalId)}`,
+            ),
           )}
-        {scope.kind === 'subtopics' &&
-          subtopics.map(subtopic => (
-            <View key={subtopic.id} style={styles.subtopic}>
-              <SubtopicRow
-                subtopic={subtopic}
-                subtopicIds={scope.subtopicIds}
-                onChange={subtopicIds => onChange({ kind: 'subtopics', subtopicIds })}
-              />
-            </View>
-          ))}
-        {practicals.map(({ practicalId, title }) =>
-          renderOption(
-            { kind: 'practical', practicalId },
-            title,
-            `Required practical ${getPracticalNumber(practicalId)}`,
-          ),
-        )}
-      </ListCard>
+        </ListCard>
+      )}
     </Section>
   );
 }

@@ -35,7 +35,9 @@ export function MyCourseTopics({ level, taughtTopicIds, onChange }: Props): Reac
   return (
     <Section title="Topics taught so far" isMinor>
       <Text preset="secondary" colour="textMuted">
-        {`The Daily Challenge uses only these ${taughtTopicIds.length} topics (${taughtSectionCount} sections). You can still study the rest.`}
+        {taughtTopicIds.length === topics.length
+          ? 'Untick any that you haven’t met yet, and the Daily Challenge leaves them out.'
+          : `The Daily Challenge uses only these ${taughtTopicIds.length} topics (${taughtSectionCount} sections). You can still study the rest.`}
       </Text>
       <ListCard>
         {topics.map(topic => (
