@@ -57,7 +57,7 @@ function listUnknownBondSteps(
   const needsSimplifying = difference.includes('(');
   const answer = formatResult(getBondEnergy(bond, energies), decimalPlaces);
   return [
-    `ΔH = bonds broken − bonds made, where X is the ${bond} bond energy.\n**${change} = ${difference}**`,
+    `X is the ${bond} bond energy. Use ΔH = bonds broken − bonds made.\n**${change} = ${difference}**`,
     needsSimplifying && `Collect like terms.\n**${change} = ${simplifiedDifference}**`,
     `Rearrange to get ${term} on its own.\n**${term} = ${formatSubtraction(minuend, subtrahend)} = ${unknownTotal} kJ/mol**`,
     unknownCount > 1 &&

@@ -16,32 +16,30 @@ function sampleProduct(rate: number, endTime: number): [number, number][] {
   return [...points, [endTime, 1]];
 }
 
-function describeCurve(rate: number): string {
+function describeCurves(rate: number): string {
   if (rate === 1) {
-    return 'Your curve matches the baseline’s.';
+    return 'This is the baseline’s curve. It levels off when the solid is used up. Change a factor to compare.';
   }
-  return rate > 1
-    ? 'Your curve is steeper than the baseline’s and levels off sooner.'
-    : 'Your curve is less steep than the baseline’s and levels off later.';
+  const comparison = rate > 1 ? 'steeper and levels off sooner' : 'less steep and levels off later';
+  return `Your curve is ${comparison}. Both end at the same height, because the acid is in excess and the mass of solid is the same.`;
 }
 
 /** `rate` is a multiple of the baseline rate. */
 export function createProductGraph(rate: number): FigureOfKind<'lineGraph'> {
   const endTime = Math.max(1, 1 / rate) * AXIS_MARGIN_RATIO;
-  const isBaselineRate = rate === 1;
+  const baseline = { label: 'Baseline', points: sampleProduct(1, endTime) };
   return {
     kind: 'lineGraph',
     description: 'Graph of the amount of product against time, for your reaction and the baseline.',
-    caption: `${describeCurve(rate)} Both end at the same height, because the acid is in excess and the mass of solid is the same.`,
+    caption: describeCurves(rate),
     xAxis: { label: 'Time', min: 0, max: endTime },
     yAxis: { label: 'Amount of product', min: 0, max: AXIS_MARGIN_RATIO },
-    series: [
-      { label: 'Yours', style: 'curve', points: sampleProduct(rate, endTime) },
-      {
-        label: isBaselineRate ? undefined : 'Baseline',
-        style: 'guide',
-        points: sampleProduct(1, endTime),
-      },
-    ],
+    series:
+      rate === 1
+        ? [{ ...baseline, style: 'curve' }]
+        : [
+            { label: 'Yours', style: 'curve', points: sampleProduct(rate, endTime) },
+            { ...baseline, style: 'guide' },
+          ],
   };
 }

@@ -32,6 +32,46 @@ type Props = { editor: EnergyEditor; onCalculate(): void };
 export function EnergyFormPage({ editor, onCalculate }: Props): ReactElement {
   const { form, setForm, activeName } = editor;
   const hasBonds = form.route === 'bondEnergies';
+  const activationField = (
+    <EnergyValueField
+      editor={editor}
+      name="activationEnergy"
+      label="Activation energy (optional)"
+      hint={`The rise from the reactants to the peak.${hasBonds ? ' It is not the total for bonds broken.' : ''}`}
+    />
+  );
+  const routeStep = (
+    <StepSection stepNumber={1} title="What are you given?">
+      <ChoiceChips
+        label="What are you given?"
+        layout="fill"
+        choices={ROUTES}
+        value={form.route}
+        onChange={route => setForm({ ...form, route })}
+      />
+      <Text preset="secondary" colour="textMuted">
+        {ROUTE_RULES[form.route]}
+      </Text>
+    </StepSection>
+  );
+  const unknownStep = (
+    <StepSection stepNumber={2} title="What are you finding?">
+      <ChoiceChips
+        label="What are you finding?"
+        layout="fill"
+        choices={UNKNOWNS}
+        value={form.unknown}
+        onChange={unknown => setForm({ ...form, unknown })}
+      />
+    </StepSection>
+  );
+  const levelsStep = (
+    <StepSection stepNumber={2} title="What do you know?">
+      <EnergyValueField editor={editor} name="reactantsEnergy" label="Energy of the reactants" />
+      <EnergyValueField editor={editor} name="productsEnergy" label="Energy of the products" />
+      {activationField}
+    </StepSection>
+  );
   const footer = (
     <>
       {activeName && (
@@ -45,66 +85,21 @@ export function EnergyFormPage({ editor, onCalculate }: Props): ReactElement {
   );
   return (
     <Screen hasTwoPanes header={<CoachHeader coach="energy" />} footer={footer}>
-      <TwoPanes
-        first={
-          <>
-            <StepSection stepNumber={1} title="What are you given?">
-              <ChoiceChips
-                label="What are you given?"
-                layout="fill"
-                choices={ROUTES}
-                value={form.route}
-                onChange={route => setForm({ ...form, route })}
-              />
-              <Text preset="secondary" colour="textMuted">
-                {ROUTE_RULES[form.route]}
-              </Text>
-            </StepSection>
-            {hasBonds && (
-              <StepSection stepNumber={2} title="What are you finding?">
-                <ChoiceChips
-                  label="What are you finding?"
-                  layout="fill"
-                  choices={UNKNOWNS}
-                  value={form.unknown}
-                  onChange={unknown => setForm({ ...form, unknown })}
-                />
-              </StepSection>
-            )}
-          </>
-        }
-        second={
-          <StepSection stepNumber={hasBonds ? 3 : 2} title="What do you know?">
-            {hasBonds ? (
-              <>
-                <ReactionPicker editor={editor} />
-                <BondList editor={editor} side="broken" />
-                <BondList editor={editor} side="made" />
-                {form.unknown === 'bondEnergy' && <UnknownBondFields editor={editor} />}
-              </>
-            ) : (
-              <>
-                <EnergyValueField
-                  editor={editor}
-                  name="reactantsEnergy"
-                  label="Energy of the reactants"
-                />
-                <EnergyValueField
-                  editor={editor}
-                  name="productsEnergy"
-                  label="Energy of the products"
-                />
-              </>
-            )}
-            <EnergyValueField
-              editor={editor}
-              name="activationEnergy"
-              label="Activation energy (optional)"
-              hint={`The rise from the reactants to the peak.${hasBonds ? ' It is not the total for bonds broken.' : ''}`}
-            />
-          </StepSection>
-        }
-      />
+      <TwoPanes first={routeStep} second={hasBonds ? unknownStep : levelsStep} />
+      {hasBonds && (
+        <StepSection stepNumber={3} title="What do you know?">
+          <ReactionPicker editor={editor} />
+          <TwoPanes
+            first={<BondList editor={editor} side="broken" />}
+            second={<BondList editor={editor} side="made" />}
+          />
+          {form.unknown === 'bondEnergy' ? (
+            <TwoPanes first={<UnknownBondFields editor={editor} />} second={activationField} />
+          ) : (
+            activationField
+          )}
+        </StepSection>
+      )}
     </Screen>
   );
 }
