@@ -68,7 +68,12 @@ export type Species = {
   isKnownGas: boolean;
 };
 
-export type SpeciesSelection = SpeciesQuestion & { candidates: Species[]; species?: Species };
+export type SpeciesSelection = SpeciesQuestion & {
+  candidates: Species[];
+  species?: Species;
+  /** The equation leaves the learner nothing to choose. */
+  isImplied: boolean;
+};
 
 export type Reaction =
   | { status: 'unreadable' }
@@ -135,6 +140,8 @@ export type RouteDefinition = {
   fields: FieldDefinition[];
   /** Present where the route goes through the mole ratio of an equation. */
   speciesQuestions?: SpeciesQuestion[];
+  /** Balanced equations that are offered as one tap. */
+  commonEquations?: string[];
   hasTitre?: boolean;
   /** The stages of a route that has several, for the learner to follow unaided. */
   plan?: string[];

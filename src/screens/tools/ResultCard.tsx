@@ -35,6 +35,7 @@ export function ResultCard({ title, icon, value, unit, note }: Props): ReactElem
           </Stack>
         </Row>
         <Text
+          testID="result-value"
           preset="result"
           colour="onHero"
           aria-label={getSpokenText(quantityText)}

@@ -12,6 +12,7 @@ import {
   createTerm,
   formatWorkingLine,
   formatWorkingValue,
+  removePositions,
 } from './workingLines';
 
 type Operands = [Derivation, Derivation];
@@ -21,7 +22,8 @@ function listOperationErrors(
   left: number,
   right: number,
 ): AnticipatedError[] {
-  const advice = `Use ${formatWorkingLine(createRelationshipLine(relationship))}.`;
+  const equationText = formatWorkingLine(createRelationshipLine(relationship));
+  const advice = `Use ${equationText.replace(/ /g, '\u00A0')}.`;
   if (relationship.operator === '×') {
     const feedback = `You divided where you need to multiply. ${advice}`;
     return [left / right, right / left].map(value => ({ value, feedback }));
@@ -61,10 +63,11 @@ function createSubstitution(relationship: Relationship, [left, right]: Operands)
 
 export function createRearrangementStep(relationship: Relationship): WorkingStep {
   const { source, subject, explanation } = relationship;
+  const line = createRelationshipLine(relationship);
   return {
     title: source ? `Rearrange for ${subject}` : 'Choose the equation',
     explanation,
-    lines: (source ? [source, relationship] : [relationship]).map(createRelationshipLine),
+    lines: source ? [removePositions(createRelationshipLine(source)), line] : [line],
   };
 }
 

@@ -57,7 +57,7 @@ export function deriveFormulaMass(
   const step = {
     title: isSingleAtom ? `Look up the Aᵣ of ${formulaText}` : `Add up the Mᵣ of ${formulaText}`,
     explanation: isSingleAtom ? 'For a single atom, Aᵣ takes the place of Mᵣ.' : undefined,
-    lines: [[isSingleAtom ? 'Aᵣ' : 'Mᵣ', ...massSum.split(' = ')].map(createTerm)],
+    lines: [[createTerm(`${isSingleAtom ? 'Aᵣ' : 'Mᵣ'} = ${massSum}`)]],
   };
   return { value, steps: [step], anticipatedErrors: [] };
 }

@@ -8,7 +8,7 @@ import { createOperation, createTerm, formatWorkingValue } from './workingLines'
 type ReactantMoles = { species: Species; derivation: Derivation };
 
 function describeRatio(known: Species, target: Species): string {
-  return `The equation has ${known.coefficient} mol of ${known.formulaText} for every ${target.coefficient} mol of ${target.formulaText}.`;
+  return `The equation has ${known.coefficient} mol of ${known.formulaText} for every ${target.coefficient} mol of ${target.formulaText}, a ratio of ${known.coefficient}\u00A0:\u00A0${target.coefficient}.`;
 }
 
 export function deriveSpeciesMass(species: Species): Derivation {
@@ -59,12 +59,13 @@ export function deriveTargetMoles(
   const value = calculate(knownMoles.value);
   const scaling = {
     ...createOperation(formatWorkingValue(knownMoles.value), '×', String(target.coefficient)),
-    divisor: { text: String(known.coefficient), position: 'right' as const },
+    divisor: known.coefficient > 1 ? { text: String(known.coefficient) } : undefined,
   };
+  const working = known.coefficient === target.coefficient ? [] : [scaling];
   const step = {
     title: `Use the ratio to find the moles of ${target.formulaText}`,
     explanation: describeRatio(known, target),
-    lines: [[createTerm('n'), scaling, createTerm(formatWorkingValue(value, 'mol'))]],
+    lines: [[createTerm('n'), ...working, createTerm(formatWorkingValue(value, 'mol'))]],
   };
   return {
     value,

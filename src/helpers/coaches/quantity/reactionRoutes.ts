@@ -70,6 +70,7 @@ const titration: RouteDefinition = {
     { role: 'buretteSpecies', prompt: 'The burette holds' },
   ],
   fields: [FIELDS.knownConcentration, FIELDS.flaskVolume],
+  commonEquations: ['HCl + NaOH → NaCl + H₂O', 'H₂SO₄ + 2NaOH → Na₂SO₄ + 2H₂O'],
   hasTitre: true,
   plan: TITRATION_PLAN,
   relationship: RELATIONSHIPS.concentrationFromMoles,

@@ -122,10 +122,14 @@ export function readReaction(setup: CoachSetup, questions: SpeciesQuestion[]): R
   for (const question of questions) {
     const candidates = listCandidates(question, species.value, selections);
     if (candidates.length === 0) {
-      return { status: 'unusable', message: 'This method needs two reactants and a product.' };
+      return {
+        status: 'unusable',
+        message: 'This method needs an equation with two reactants and a product.',
+      };
     }
     const selected = selectSpecies(setup, question, candidates);
-    selections.push({ ...question, candidates, species: selected });
+    const isImplied = candidates.length === (question.role === 'firstSpecies' ? 2 : 1);
+    selections.push({ ...question, candidates, species: selected, isImplied });
     if (!selected) {
       break;
     }

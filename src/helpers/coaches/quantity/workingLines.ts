@@ -38,12 +38,21 @@ export function createRelationshipLine(relationship: Relationship): WorkingLine 
   return [createTerm(subject), createOperation(left, operator, right)];
 }
 
+/** Unlinks the symbols of a line into which nothing is substituted. */
+export function removePositions(line: WorkingLine): WorkingLine {
+  return line.map(({ factors, divisor }) => ({
+    factors: factors.map(({ text }) => ({ text })),
+    divisor: divisor && { text: divisor.text },
+  }));
+}
+
 /** Writes `line` without stacked fractions, such as `n = m ÷ Mᵣ`. */
 export function formatWorkingLine(line: WorkingLine): string {
   return line
     .map(({ factors, divisor }) => {
       const product = factors.map(factor => factor.text).join(' × ');
-      return divisor ? `${product} ÷ ${divisor.text}` : product;
+      const numerator = product.includes(' + ') ? `(${product})` : product;
+      return divisor ? `${numerator} ÷ ${divisor.text}` : product;
     })
     .join(' = ');
 }

@@ -2,13 +2,11 @@ import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, View, type ScrollView } from 'react-native';
 import { Screen } from '../../../components/Screen';
 import { TwoPanes } from '../../../components/TwoPanes';
-import { useLayout } from '../../../components/useLayout';
 import {
   listFieldStates,
   readQuantityForm,
 } from '../../../helpers/coaches/quantity/readQuantityForm';
 import { solveQuantitySetup } from '../../../helpers/coaches/quantity/solveQuantitySetup';
-import { useTheme } from '../../../theme/theme';
 import type { CoachSetup } from '../../../types/coachSetup';
 import type { QuantityCoachId, QuantityPhase } from '../../../types/quantityCoach';
 import { CoachHeader } from '../CoachHeader';
@@ -16,23 +14,21 @@ import { QuantityFooter } from './QuantityFooter';
 import { SetupSteps } from './SetupSteps';
 import { OWN_ANSWER_FIELD, useOwnAnswer } from './useOwnAnswer';
 import { useQuantityEditor } from './useQuantityEditor';
+import { useWorkingScroll } from './useWorkingScroll';
 import { WorkingSection } from './WorkingSection';
 
 type Props = { coach: QuantityCoachId; setup?: CoachSetup };
 
 /** The Moles, Concentration and Gas volume coaches. A complete `setup` opens with its working. */
 export function QuantityCoach({ coach, setup }: Props): ReactElement {
-  const { isWide } = useLayout();
-  const { isMotionReduced } = useTheme();
   const [phase, setPhase] = useState<QuantityPhase>(() =>
     setup && solveQuantitySetup(setup) ? 'revealed' : 'editing',
   );
   const ownAnswer = useOwnAnswer();
   const scrollRef = useRef<ScrollView>(null);
-  const setupHeightRef = useRef(0);
-  const isScrollPendingRef = useRef(false);
+  const { setScrollPending, measureSetup, scrollToWorking } = useWorkingScroll(scrollRef);
   const editor = useQuantityEditor(setup ?? { coach, unknown: '', inputs: [] }, () => {
-    isScrollPendingRef.current = false;
+    setScrollPending(false);
     setPhase('editing');
   });
   const form = readQuantityForm(editor.setup);
@@ -43,18 +39,8 @@ export function QuantityCoach({ coach, setup }: Props): ReactElement {
   function showPhase(nextPhase: QuantityPhase): void {
     Keyboard.dismiss();
     editor.activateField(undefined);
-    isScrollPendingRef.current = true;
+    setScrollPending(true);
     setPhase(nextPhase);
-  }
-
-  function scrollToWorking(): void {
-    if (isScrollPendingRef.current) {
-      isScrollPendingRef.current = false;
-      scrollRef.current?.scrollTo({
-        y: isWide ? 0 : setupHeightRef.current,
-        animated: !isMotionReduced,
-      });
-    }
   }
 
   function startAgain(): void {
@@ -82,7 +68,7 @@ export function QuantityCoach({ coach, setup }: Props): ReactElement {
     >
       <TwoPanes
         first={
-          <View onLayout={event => (setupHeightRef.current = event.nativeEvent.layout.height)}>
+          <View onLayout={measureSetup}>
             <SetupSteps coach={coach} form={form} editor={editor} />
           </View>
         }

@@ -15,18 +15,27 @@ import type { QuantityEditor } from './useQuantityEditor';
 type ChoiceProps = { selection: SpeciesSelection; editor: QuantityEditor };
 
 function SpeciesChoice({ selection, editor }: ChoiceProps): ReactElement {
-  const { role, prompt, candidates, species, isGas } = selection;
+  const { role, prompt, candidates, species, isGas, isImplied } = selection;
   return (
     <Stack gap="sm">
-      <Text aria-hidden preset="secondary" colour="textMuted">
-        {prompt}
-      </Text>
-      <ChoiceChips
-        label={prompt}
-        choices={candidates.map(({ formulaText }) => ({ value: formulaText, label: formulaText }))}
-        value={species?.formulaText}
-        onChange={formulaText => editor.changeChoice(role, formulaText)}
-      />
+      {isImplied ? (
+        <Text preset="secondary" colour="textMuted">{`${prompt} ${species?.formulaText}.`}</Text>
+      ) : (
+        <>
+          <Text aria-hidden preset="secondary" colour="textMuted">
+            {prompt}
+          </Text>
+          <ChoiceChips
+            label={prompt}
+            choices={candidates.map(({ formulaText }) => ({
+              value: formulaText,
+              label: formulaText,
+            }))}
+            value={species?.formulaText}
+            onChange={formulaText => editor.changeChoice(role, formulaText)}
+          />
+        </>
+      )}
       {isGas && species && !species.isKnownGas && (
         <FieldMessage
           tone="warning"
@@ -37,10 +46,15 @@ function SpeciesChoice({ selection, editor }: ChoiceProps): ReactElement {
   );
 }
 
-type Props = { reaction: Reaction; editor: QuantityEditor };
+/** An implied species is already named by the label of its field, but the target has no field. */
+function isWorthShowing({ isImplied, role }: SpeciesSelection): boolean {
+  return !isImplied || role === 'targetSpecies';
+}
+
+type Props = { reaction: Reaction; commonEquations?: string[]; editor: QuantityEditor };
 
 /** The typed or picked equation, and which of its substances the question is about. */
-export function ReactionPicker({ reaction, editor }: Props): ReactElement {
+export function ReactionPicker({ reaction, commonEquations, editor }: Props): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const changeEquation = (equationText?: string): void => editor.changeSetup({ equationText });
 
@@ -78,12 +92,18 @@ export function ReactionPicker({ reaction, editor }: Props): ReactElement {
       )}
       {reaction.status === 'unusable' && <FieldMessage message={reaction.message} />}
       <ChipRow>
+        {!editor.setup.equationText &&
+          commonEquations?.map(text => (
+            <Chip key={text} label={text} onPress={() => changeEquation(text)} />
+          ))}
         <Chip label="Pick a course equation" icon="format-list-bulleted" onPress={openSheet} />
       </ChipRow>
       {reaction.status === 'balanced' &&
-        reaction.selections.map(selection => (
-          <SpeciesChoice key={selection.role} selection={selection} editor={editor} />
-        ))}
+        reaction.selections
+          .filter(isWorthShowing)
+          .map(selection => (
+            <SpeciesChoice key={selection.role} selection={selection} editor={editor} />
+          ))}
       {isSheetOpen && (
         <CourseEquationSheet
           isBalanced

@@ -53,7 +53,13 @@ export function SetupSteps({ coach, form, editor }: Props): ReactElement {
             onChange={id => editor.changeSetup({ route: id })}
           />
         )}
-        {reaction && <ReactionPicker reaction={reaction} editor={editor} />}
+        {reaction && (
+          <ReactionPicker
+            reaction={reaction}
+            commonEquations={route.commonEquations}
+            editor={editor}
+          />
+        )}
         <Row gap="md" align="flex-start" wraps>
           {fields.filter(state => state !== titre).map(renderField)}
         </Row>

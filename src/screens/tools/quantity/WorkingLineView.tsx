@@ -3,21 +3,28 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { useLayout } from '../../../components/useLayout';
 import { formatWorkingLine } from '../../../helpers/coaches/quantity/workingLines';
 import { getSpokenText } from '../../../helpers/text/getSpokenText';
 import { SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme';
+import type { TextPresetName } from '../../../theme/typography';
 import type { Expression, Operand, WorkingLine } from '../../../types/quantityCoach';
 
 const OPERAND_COLOURS = { left: 'blue', right: 'pink' } as const;
 
+function useWorkingPreset(): TextPresetName {
+  return useLayout().isNarrow ? 'label' : 'equation';
+}
+
 function Product({ factors }: { factors: Operand[] }): ReactElement {
+  const preset = useWorkingPreset();
   return (
-    <Text preset="equation" align="center" style={styles.shrink}>
+    <Text preset={preset} align="center" style={styles.shrink}>
       {factors.map(({ text, position }, index) => (
         <Fragment key={index}>
           {index > 0 && ' × '}
-          <Text preset="equation" colour={position && OPERAND_COLOURS[position]}>
+          <Text preset={preset} colour={position && OPERAND_COLOURS[position]}>
             {text}
           </Text>
         </Fragment>
@@ -46,13 +53,14 @@ function ExpressionView({ factors, divisor }: Expression): ReactElement {
 
 /** Sets a line of working with stacked fractions. It wraps before an equals sign. */
 export function WorkingLineView({ line }: { line: WorkingLine }): ReactElement {
+  const preset = useWorkingPreset();
   const text = formatWorkingLine(line);
   return (
     <View accessible role="img" aria-label={getSpokenText(text) ?? text}>
       <Row justify="center" wraps>
         {line.map((expression, index) => (
           <Row key={index} style={styles.term}>
-            {index > 0 && <Text preset="equation">=</Text>}
+            {index > 0 && <Text preset={preset}>=</Text>}
             <ExpressionView {...expression} />
           </Row>
         ))}
