@@ -1,11 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACING } from '../theme/metrics';
-import { Row } from './Row';
 
 /** Wraps chips, and cancels the part of their touch targets that lies outside the pills. */
 export function ChipRow(viewProps: Omit<ViewProps, 'style'>): ReactElement {
-  return <Row wraps {...viewProps} style={styles.row} />;
+  return <View {...viewProps} style={styles.row} />;
 }
 
-const styles = StyleSheet.create({ row: { rowGap: 0, marginVertical: -SPACING.xs } });
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    marginVertical: -SPACING.xs,
+  },
+});
