@@ -79,7 +79,7 @@ function describeCoefficientHint(
       const fractionalFormula = formatFormula(getSpecies(equation, hint.fractionalIndex));
       return [
         `${rowText} To match it you would need ${fraction} in front of ${fractionalFormula}, but the numbers must be whole.`,
-        `${speciesText} Scaling it up, and the others after it, clears the fraction.`,
+        `${speciesText} Scale this one up first, then the rest, to clear the fraction.`,
         `${valueText} Multiplying ${fraction} by ${hint.factor} gives a whole number. Then match each row again.`,
       ];
     }
