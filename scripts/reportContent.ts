@@ -1,3 +1,4 @@
+import { QUESTION_TEMPLATES } from '../src/helpers/templates/questionTemplates';
 import { CONTENT_RULES } from './content/contentRules';
 import { countQuestions } from './content/countQuestions';
 import { findExamSkillErrors } from './content/findExamSkillErrors';
@@ -15,6 +16,9 @@ function countContent(topicFiles: TopicFiles[]): Record<string, number> {
     terms: topicFiles.flatMap(({ terms }) => terms).length,
     written: topicFiles.flatMap(({ writtenQuestions }) => writtenQuestions).length,
     ...countQuestions(topicFiles.flatMap(({ questions }) => questions)),
+    templates: QUESTION_TEMPLATES.filter(({ topicId }) =>
+      topicFiles.some(({ topic }) => topic.id === topicId),
+    ).length,
   };
 }
 
