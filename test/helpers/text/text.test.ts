@@ -31,3 +31,7 @@ describe('preventAwkwardBreaks', () => {
     expect(preventAwkwardBreaks('2 gases')).toBe('2 gases');
   });
 });
+
+it('keeps a bond on the same line as its energy', () => {
+  expect(preventAwkwardBreaks('C–Cl 346, O=O 498')).toBe('C–Cl\u00A0346, O=O\u00A0498');
+});
