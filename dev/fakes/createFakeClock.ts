@@ -1,6 +1,6 @@
 import type { Clock } from '../../src/types/services';
 
-export type FakeClock = Clock & { setTime(time: Date | string | number): void };
+type FakeClock = Clock & { setTime(time: Date | string | number): void };
 
 /** Runs at normal speed from `startTime`. A string without an offset is local time. */
 export function createFakeClock(startTime: Date | string | number): FakeClock {

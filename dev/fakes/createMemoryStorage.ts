@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../../src/types/services';
 
-export type MemoryStorage = KeyValueStorage & {
+type MemoryStorage = KeyValueStorage & {
   setItem(key: string, text: string): Promise<void>;
   /** A copy of what a restart would find. */
   getRows(): Record<string, string>;

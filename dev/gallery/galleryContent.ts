@@ -17,7 +17,7 @@ const drawingFiles = import.meta.glob<Drawing>('../../src/content/drawings/*.jso
   import: 'default',
 });
 
-export type GalleryItem = {
+type GalleryItem = {
   id: string;
   topicId: string;
   source: 'notes' | 'questions';

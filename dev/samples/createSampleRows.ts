@@ -25,7 +25,7 @@ type SampleLearner = {
 };
 
 /** Each learner completed the challenge on every one of the last `dayCount` days before today. */
-export const SAMPLE_LEARNERS: Record<string, SampleLearner> = {
+const SAMPLE_LEARNERS: Record<string, SampleLearner> = {
   new: { dayCount: 0, quizzesPerDay: 0, topicCount: 0 },
   regular: { dayCount: 6, quizzesPerDay: 2, topicCount: 8 },
   teacher: { dayCount: 6, quizzesPerDay: 2, topicCount: 8, isPresenting: true },

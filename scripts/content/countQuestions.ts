@@ -1,6 +1,6 @@
 import type { MultipleChoiceQuestion, Question } from '../../src/types/questions';
 
-export type QuestionCounts = Record<
+type QuestionCounts = Record<
   | 'total'
   | 'mcq'
   | 'numeric'

@@ -15,7 +15,7 @@ const TONES = {
   success: { surface: 'successSurface', colour: 'success', icon: 'check-circle' },
 } satisfies Record<string, { surface: ColourName; colour: ColourName; icon: IconName }>;
 
-export type CalloutTone = keyof typeof TONES;
+type CalloutTone = keyof typeof TONES;
 
 type Props = {
   tone: CalloutTone;

@@ -14,7 +14,7 @@ export function listKeyTermIds(body: string): string[] {
   return [...body.matchAll(KEY_TERM_PATTERN)].map(([, , termId = '']) => termId);
 }
 
-export type TextSpan = { text: string; isEmphasised: boolean; termId?: string };
+type TextSpan = { text: string; isEmphasised: boolean; termId?: string };
 
 /** Splits one line at its `**emphasis**` and its `[[text|termId]]` key terms. */
 export function parseSpans(line: string): TextSpan[] {

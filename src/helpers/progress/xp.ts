@@ -1,13 +1,13 @@
 import type { ActiveAttempt, MarkedAnswer } from '../../types/attempts';
 import type { Progress } from '../../types/learnerData';
 
-export const QUIZ_XP_PER_ANSWER = 10;
+const QUIZ_XP_PER_ANSWER = 10;
 const RETRY_XP_PER_ANSWER = 5;
 const CHALLENGE_XP_PER_ANSWER = 15;
 const CHALLENGE_BONUS_XP = 20;
 const XP_PER_LEVEL = 250;
 
-export type LevelProgress = { level: number; xpToNextLevel: number; fraction: number };
+type LevelProgress = { level: number; xpToNextLevel: number; fraction: number };
 
 export function getLevelProgress(totalXp: number): LevelProgress {
   const xpInLevel = totalXp % XP_PER_LEVEL;

@@ -11,7 +11,7 @@ export type SearchEntry<Item> = {
 };
 
 /** `excerptStart` is where the body first matches, and is absent for a match in the title. */
-export type SearchMatch<Item> = { entry: SearchEntry<Item>; excerptStart?: number };
+type SearchMatch<Item> = { entry: SearchEntry<Item>; excerptStart?: number };
 
 export function createSearchEntry<Item>(
   item: Item,

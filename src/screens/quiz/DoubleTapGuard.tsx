@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-export const DOUBLE_TAP_WINDOW_MS = 250;
+const DOUBLE_TAP_WINDOW_MS = 250;
 
 /** Ignores taps just after it mounts, so a double tap on Check does not also dismiss the feedback. */
 export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElement {

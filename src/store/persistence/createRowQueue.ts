@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '../../types/services';
 /** A row's text once it is deleted. A removal cannot be part of `setMany`, but this value can. */
 export const DELETED_ROW = '';
 
-export type RowQueue = {
+type RowQueue = {
   stageRow(key: string, text: string): void;
   /** Resolves to whether every staged row is stored. Rows that fail stay staged. */
   commitRows(): Promise<boolean>;
