@@ -1,22 +1,12 @@
-import { expect, type Page } from '@playwright/test';
-import { openPreview, pressControl } from './support/previewActions';
+import { expect } from '@playwright/test';
+import {
+  chooseSpecies,
+  chooseUnit,
+  fillField,
+  openPreview,
+  pressControl,
+} from './support/previewActions';
 import { test } from './support/previewTest';
-
-async function fillField(page: Page, name: string | RegExp, text: string) {
-  await page.getByRole('textbox', { name }).fill(text);
-}
-
-async function chooseSpecies(page: Page, prompt: string, formulaText: string) {
-  await page
-    .getByRole('radiogroup', { name: prompt })
-    .getByText(formulaText, { exact: true })
-    .click();
-}
-
-async function chooseUnit(page: Page, pickerName: RegExp, unit: string) {
-  await pressControl(page, pickerName);
-  await page.getByRole('dialog').getByText(unit, { exact: true }).click();
-}
 
 test('Moles: a learner tries a calculation first, corrects a mistake, then saves and reopens it', async ({
   page,

@@ -14,14 +14,16 @@ function getSpokenName(text: string): string {
   return getSpokenText(getPlainText(text)) ?? getPlainText(text);
 }
 
-/** Opens the preview with the URL parameters that docs/development.md lists. */
+/** `parameters` are the URL parameters that docs/development.md lists. */
+export function createPreviewPath(parameters: Record<string, string> = {}): string {
+  return `/?${new URLSearchParams({ date: '2027-01-11T09:41', seed: 'e2e', ...parameters })}`;
+}
+
 export async function openPreview(
   page: Page,
   parameters: Record<string, string> = {},
 ): Promise<void> {
-  await page.goto(
-    `/?${new URLSearchParams({ date: '2027-01-11T09:41', seed: 'e2e', ...parameters })}`,
-  );
+  await page.goto(createPreviewPath(parameters));
   await page.getByRole('tab', { name: 'Home' }).waitFor({ timeout: 90_000 });
 }
 
@@ -32,6 +34,26 @@ export async function pressControl(
   role: Role = 'button',
 ): Promise<void> {
   await page.getByRole(role, { name }).last().click();
+}
+
+export async function fillField(page: Page, name: string | RegExp, text: string): Promise<void> {
+  await page.getByRole('textbox', { name }).fill(text);
+}
+
+export async function chooseSpecies(
+  page: Page,
+  prompt: string,
+  formulaText: string,
+): Promise<void> {
+  await page
+    .getByRole('radiogroup', { name: prompt })
+    .getByText(formulaText, { exact: true })
+    .click();
+}
+
+export async function chooseUnit(page: Page, pickerName: RegExp, unit: string): Promise<void> {
+  await pressControl(page, pickerName);
+  await page.getByRole('dialog').getByText(unit, { exact: true }).click();
 }
 
 export async function getShownQuestion(page: Page): Promise<Question> {
