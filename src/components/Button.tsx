@@ -55,8 +55,12 @@ export function Button({
       faceColour={colours[face]}
       borderColour={colours[border]}
       edgeColour={colours[edge]}
-      style={fills && styles.fill}
-      faceStyle={[styles.face, isIconOnly && styles.square]}
+      style={[fills && styles.fill, isIconOnly && styles.square]}
+      faceStyle={[
+        styles.face,
+        (fills || isIconOnly) && styles.fullHeight,
+        isIconOnly && styles.iconFace,
+      ]}
     >
       {!isIconOnly && (
         <Text preset="label" colour={text} align="center" style={styles.label}>
@@ -76,6 +80,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
-  square: { width: CONTROL_HEIGHT, paddingHorizontal: 0 },
+  // Needs a definite width: React Native gives all the available height to a column that has a
+  // growing child and takes its width from its content.
+  fullHeight: { flexGrow: 1 },
+  square: { width: CONTROL_HEIGHT },
+  iconFace: { paddingHorizontal: 0 },
   label: { flexShrink: 1 },
 });

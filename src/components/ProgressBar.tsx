@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import type { ColourName } from '../theme/colours';
 import { RADII } from '../theme/metrics';
@@ -14,9 +14,11 @@ type Props = {
 
 export function ProgressBar({ fraction, label, colour = 'primary' }: Props): ReactElement {
   const { colours } = useTheme();
+  const [trackWidth, setTrackWidth] = useState(0);
+  // The native driver cannot animate a percentage, so the offset is in points.
   const translateX = useAnimatedNumber(fraction).interpolate({
     inputRange: [0, 1],
-    outputRange: ['-100%', '0%'],
+    outputRange: [-trackWidth, 0],
   });
   return (
     <View
@@ -26,11 +28,14 @@ export function ProgressBar({ fraction, label, colour = 'primary' }: Props): Rea
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(fraction * 100)}
+      onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}
       style={[styles.track, { backgroundColor: colours.surfaceMuted }]}
     >
-      <Animated.View
-        style={[styles.fill, { backgroundColor: colours[colour], transform: [{ translateX }] }]}
-      />
+      {trackWidth > 0 && (
+        <Animated.View
+          style={[styles.fill, { backgroundColor: colours[colour], transform: [{ translateX }] }]}
+        />
+      )}
     </View>
   );
 }

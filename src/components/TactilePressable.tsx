@@ -63,7 +63,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   face: {
-    flexGrow: 1,
     minHeight: CONTROL_HEIGHT - EDGE_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
