@@ -71,7 +71,7 @@ export function listEnergySteps(solution: EnergySolution, decimalPlaces: number)
   if (solution.route === 'energyLevels') {
     const subtraction = formatSubtraction(solution.productsEnergy, solution.reactantsEnergy);
     return [
-      'With energy levels, start from where the reaction ends.\n**ΔH = products − reactants**',
+      'Subtract the energy of the reactants from the energy of the products.\n**ΔH = products − reactants**',
       `Put in the values and keep the sign.\n**ΔH = ${subtraction} = ${change}**`,
     ];
   }

@@ -17,7 +17,7 @@ const MASS_SOLUTION_TIP =
   'Read the unit as the sum: g/dm³ is grams ÷ dm³. Change cm³ to dm³ first.';
 const CONVERSION_TIP =
   'The number in g/dm³ is the larger one. Multiply by Mᵣ to get grams, and divide by Mᵣ to get moles.';
-const GAS_TIP = `Every gas has the same volume for one mole: ${MOLAR_GAS_VOLUME_DM3} dm³. Check that your volume is in dm³ too.`;
+const GAS_TIP = `At room temperature and pressure, one mole of any gas fills ${MOLAR_GAS_VOLUME_DM3} dm³. Check that your volume is in dm³ too.`;
 const VIA_MOLES_TIP = 'When no equation links what you know to what you want, go through moles.';
 
 /** A route that is one relationship. With one field, the other operand is the molar gas volume. */

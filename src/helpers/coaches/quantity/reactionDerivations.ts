@@ -96,7 +96,7 @@ export function deriveLimitedMoles(
     : 'Both reactants are used up exactly, so neither is in excess.';
   const comparison = {
     title: 'Find the limiting reactant',
-    explanation: `Divide each amount by its number in the equation. The smaller answer runs out first. ${conclusion}`,
+    explanation: `Divide each amount by its number in the equation. The reactant with the smaller answer runs out first. ${conclusion}`,
     lines: [firstAmount, secondAmount].map(({ formulaText, moles, coefficient }) => [
       createOperation(`n(${formulaText})`, '÷', String(coefficient)),
       createOperation(formatWorkingValue(moles), '÷', String(coefficient)),

@@ -122,7 +122,7 @@ export const REACTION_ROUTES = {
     fields: [FIELDS.firstMass, FIELDS.secondMass],
     plan: [
       'Turn both masses into moles.',
-      'Divide each by its number in the equation. The smaller answer is the limiting reactant.',
+      'Divide each by its number in the equation. The smaller answer shows the limiting reactant.',
       'Use the mole ratio from the limiting reactant.',
       'Turn the moles of product into a mass.',
     ],

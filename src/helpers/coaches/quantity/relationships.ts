@@ -159,6 +159,7 @@ export const RELATIONSHIPS = {
     operator: '×',
     right: 'ratio',
     calculate: (volumeDm3, ratio) => volumeDm3 * ratio,
-    explanation: 'Equal volumes of gases hold equal moles, so volumes follow the mole ratio.',
+    explanation:
+      'At the same temperature and pressure, equal volumes of gases hold equal moles, so volumes follow the mole ratio.',
   },
 } satisfies Record<string, Relationship>;

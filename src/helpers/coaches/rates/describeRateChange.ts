@@ -11,12 +11,12 @@ const EXPLANATIONS: Record<RateFactor, Record<RateChange['direction'], Explanati
     up: {
       title: 'Higher temperature',
       message:
-        'Particles move faster, so they collide a little more often. The bigger effect: many more collisions have the activation energy.',
+        'Particles move faster, so they collide a little more often. The bigger effect: many more collisions reach the activation energy.',
     },
     down: {
       title: 'Lower temperature',
       message:
-        'Particles move more slowly, so they collide a little less often. The bigger effect: far fewer collisions have the activation energy.',
+        'Particles move more slowly, so they collide a little less often. The bigger effect: far fewer collisions reach the activation energy.',
     },
   },
   concentration: {
@@ -71,6 +71,6 @@ export function describeRateChange({
   const { frequencyStep, shareStep } = RATE_FACTORS[factor];
   return {
     ...EXPLANATIONS[factor][direction],
-    rule: `${STEP_NAMES[factor]}: collision frequency ${formatMultiplier(frequencyStep)}, share with enough energy ${formatMultiplier(shareStep)}.`,
+    rule: `${STEP_NAMES[factor]}, in this model: collision frequency ${formatMultiplier(frequencyStep)}, share with enough energy ${formatMultiplier(shareStep)}.`,
   };
 }
