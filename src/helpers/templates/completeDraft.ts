@@ -28,11 +28,14 @@ export type QuestionDraft = AnswerKey &
     errors: DraftError[];
   };
 
-/** An answer that is too long to type in full is asked for to 3 significant figures. */
+/**
+ * An answer with 3 or more significant figures is asked for to 3. Without that instruction, 15 is a
+ * fair rounding of 14.6, but it is outside the tolerance.
+ */
 function getDefaultPrecision(key: AnswerKey): Precision {
   const isStated = key.significantFigures !== undefined || key.decimalPlaces !== undefined;
   const isExact =
-    key.tolerancePct === 0 || countSignificantFigures(key.correct) <= DEFAULT_FIGURE_COUNT;
+    key.tolerancePct === 0 || countSignificantFigures(key.correct) < DEFAULT_FIGURE_COUNT;
   return isStated || isExact ? {} : { significantFigures: DEFAULT_FIGURE_COUNT };
 }
 

@@ -39,7 +39,7 @@ const FERTILISERS: [SubstanceFormula, ElementSymbol][] = [
   ['CO(NH₂)₂', 'N'],
   ['Ca(NO₃)₂', 'N'],
   ['K₂SO₄', 'K'],
-  ['Ca₃(PO₄)₂', 'P'],
+  ['(NH₄)₃PO₄', 'N'],
 ];
 
 type ElementShare = { name: string; atomCount: number; mass: number; steps: string[] };

@@ -23,8 +23,9 @@ import { describeAtomicMasses, getSubstance } from './substances';
 const MOLAR_VOLUME_TEXT = 'One mole of gas fills 24 dm³ at room temperature and pressure.';
 const GASES: SubstanceFormula[] = ['O₂', 'N₂', 'Cl₂', 'CO₂', 'CH₄', 'NH₃', 'SO₂', 'C₃H₈', 'Ar'];
 
+/** Magnesium is excluded: its Aᵣ is 24, so the volume in dm³ would equal the mass in grams. */
 const GAS_PREPARATIONS: Reaction[] = [
-  ['Mg + 2HCl → MgCl₂ + H₂', 'Mg', 'H₂'],
+  ['Zn + 2HCl → ZnCl₂ + H₂', 'Zn', 'H₂'],
   ['2Al + 6HCl → 2AlCl₃ + 3H₂', 'Al', 'H₂'],
   ['2Li + 2H₂O → 2LiOH + H₂', 'Li', 'H₂'],
   ['CaCO₃ + 2HCl → CaCl₂ + H₂O + CO₂', 'CaCO₃', 'CO₂'],
@@ -137,7 +138,7 @@ export const GAS_VOLUME_TEMPLATES = [
         correct: targetCm3,
         unit: 'cm³',
         steps: [
-          `Equal volumes of gases hold equal numbers of moles, and ${describeRatio(known, target)}.`,
+          `At the same temperature and pressure, equal volumes of gases hold equal numbers of moles, and ${describeRatio(known, target)}.`,
           `Volume of ${target.formula} = ${formatRatioScaling(knownCm3, known, target)} = ${targetCm3} cm³`,
         ],
         errors: [

@@ -75,7 +75,7 @@ export const LIMITING_REACTANT_TEMPLATES = [
         steps: [
           first.steps.join('. '),
           second.steps.join('. '),
-          `Divide by the numbers in the equation: ${describeExtent(first)} and ${describeExtent(second)}. The smaller is limiting: ${limiting.formula}.`,
+          `Divide by the numbers in the equation: ${describeExtent(first)} and ${describeExtent(second)}. The smaller answer shows that ${limiting.formula} is limiting.`,
           ...productMoles.steps,
           ...mass.steps,
         ],
@@ -93,6 +93,10 @@ export const LIMITING_REACTANT_TEMPLATES = [
             limiting,
             atomicMass => (mass.value * limiting.relativeMass) / atomicMass,
           ),
+          [
+            limiting.grams.value,
+            `That is the mass of ${limiting.name}. Change it to moles, then use the ratio.`,
+          ],
         ],
         coachSetup: {
           coach: 'moles',

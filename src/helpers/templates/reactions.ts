@@ -25,7 +25,7 @@ export const LABORATORY_REACTIONS: Reaction[] = [
 export const EXTRACTIONS: Reaction[] = [
   ['Fe₂O₃ + 3CO → 2Fe + 3CO₂', 'Fe', 'Fe₂O₃'],
   ['2Al₂O₃ → 4Al + 3O₂', 'Al', 'Al₂O₃'],
-  ['TiCl₄ + 2Mg → Ti + 2MgCl₂', 'Ti', 'Mg'],
+  ['TiCl₄ + 2Mg → Ti + 2MgCl₂', 'Ti', 'TiCl₄'],
   ['WO₃ + 3H₂ → W + 3H₂O', 'W', 'H₂'],
   ['Cr₂O₃ + 2Al → 2Cr + Al₂O₃', 'Cr', 'Cr₂O₃'],
   ['2PbO + C → 2Pb + CO₂', 'Pb', 'C'],

@@ -2,6 +2,7 @@ import type { FigureOfKind } from '../../types/figures';
 import type { Unit } from '../../types/units';
 import { listIndexes, sumValues } from '../figures/geometry';
 import { formatQuantity } from '../units/formatQuantity';
+import type { DraftError } from './completeDraft';
 import { createTable } from './createTable';
 import { defineTemplate } from './defineTemplate';
 import { createMeasurement, formatWorking, pickMeasurement, type Range } from './measurements';
@@ -134,7 +135,7 @@ export const REPEAT_READING_TEMPLATES = [
       const total = sumValues(trials.map(({ size }) => size.value));
       return {
         context: [`A student adds ${mixture} in an insulated cup, in three trials.`],
-        task: `Calculate the mean ${change} in temperature, as a positive number.`,
+        task: `Calculate the mean ${change} in temperature${sign > 0 ? '' : ', as a positive number'}.`,
         figure: createTable(
           'The temperature before and after the reaction in each trial.',
           ['Trial', 'Start (°C)', 'End (°C)'],
@@ -157,6 +158,10 @@ export const REPEAT_READING_TEMPLATES = [
             `That is the mean end temperature. Find the ${change} in each trial first.`,
           ],
           [total, 'That is the total. Divide it by the number of trials.'],
+          ...trials.map(({ size }): DraftError => [
+            size.value,
+            `That is the ${change} in one trial. Find the mean of all three.`,
+          ]),
         ],
       };
     },

@@ -54,6 +54,7 @@ export const SUBSTANCE_NAMES = {
   'N₂': 'nitrogen',
   'NH₃': 'ammonia',
   'NH₄NO₃': 'ammonium nitrate',
+  '(NH₄)₃PO₄': 'ammonium phosphate',
   '(NH₄)₂SO₄': 'ammonium sulfate',
   Na: 'sodium',
   NaCl: 'sodium chloride',

@@ -79,6 +79,10 @@ export const TITRATION_TEMPLATES = [
             `Change the ${flask.text} cm³ to dm³ before you divide by it.`,
           ],
           [moles.value, 'That is the number of moles. Divide it by the volume in dm³.'],
+          [
+            knownConcentration.value,
+            `That is the concentration of the ${known.name}. Use it to find the moles first.`,
+          ],
         ],
         coachSetup: {
           coach: 'concentration',
@@ -138,6 +142,7 @@ export const TITRATION_TEMPLATES = [
             titreCm3 * targetConcentration.value ** 2,
             'You multiplied by the concentration. Volume = moles ÷ concentration.',
           ],
+          [flask.value, 'That is the volume in the flask. Match the moles, not the volumes.'],
         ],
       };
     },

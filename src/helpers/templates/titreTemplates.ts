@@ -1,4 +1,6 @@
 import { calculateMean } from '../calculations/titres';
+import { removeResidue } from '../numbers/rounding';
+import { formatCount } from '../text/formatCount';
 import { createTable } from './createTable';
 import { defineTemplate } from './defineTemplate';
 import {
@@ -26,7 +28,10 @@ function readScaleUpwards({ value }: Measurement): number {
 
 function describeMeniscus({ value }: Measurement): string {
   const wholeCm3 = Math.floor(value);
-  return `${formatWorking((value - wholeCm3) * 10)} divisions of 0.1 cm³ below the ${wholeCm3} mark`;
+  const divisionCount = removeResidue((value - wholeCm3) * 10);
+  return divisionCount === 0
+    ? `on the ${wholeCm3} mark`
+    : `${formatCount(divisionCount, 'division')} of 0.1 cm³ below the ${wholeCm3} mark`;
 }
 
 function calculateMeanTitre(titres: Measurement[]): number {

@@ -39,6 +39,10 @@ it('asks for 3 significant figures when the answer is inexact', () => {
   });
 });
 
+it('asks for 3 significant figures when an exact answer has 3', () => {
+  expect(createQuestion({ correct: 14.6 }).significantFigures).toBe(3);
+});
+
 it.each([
   ['is within the tolerance', { errors: [[20.1, 'Close.']] }],
   ['rounds to the answer', { significantFigures: 2, errors: [[20.4, 'Close.']] }],
