@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { CourseBadges } from '../../components/CourseBadges';
 import { EmptyState } from '../../components/EmptyState';
@@ -78,7 +79,7 @@ export function NoteScreen({ navigation, route }: ScreenProps<'Note'>): ReactEle
     >
       <Stack gap="xs">
         <Row wraps>
-          <Text preset="secondaryLabel" colour={TOPIC_COLOURS[note.topicId]}>
+          <Text preset="secondaryLabel" colour={TOPIC_COLOURS[note.topicId]} style={styles.eyebrow}>
             {eyebrow}
           </Text>
           <CourseBadges tags={note} />
@@ -92,3 +93,5 @@ export function NoteScreen({ navigation, route }: ScreenProps<'Note'>): ReactEle
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ eyebrow: { flexShrink: 1 } });
