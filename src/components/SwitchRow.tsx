@@ -12,6 +12,8 @@ type Props = {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
+  /** Sits before the switch, and is hidden from screen readers. */
+  badge?: ReactNode;
   isOn: boolean;
   /** Pads the row for a `ListCard`. */
   isInCard?: boolean;
@@ -23,6 +25,7 @@ export function SwitchRow({
   title,
   subtitle,
   leading,
+  badge,
   isOn,
   isInCard,
   onChange,
@@ -45,6 +48,7 @@ export function SwitchRow({
           </Text>
         )}
       </Stack>
+      {badge && <View aria-hidden>{badge}</View>}
       <View
         style={[styles.track, { backgroundColor: isOn ? colours.primary : colours.inputBorder }]}
       >

@@ -45,6 +45,9 @@ export type FormulaError = { corrections?: Correction[] } & (
   | { kind: 'substanceName' }
   | { kind: 'zeroForLetterO' }
   | { kind: 'capitalIForSmallL' }
+  | { kind: 'oneForSmallL' }
+  | { kind: 'superscriptCount' }
+  | { kind: 'polymer' }
   | { kind: 'zeroCount' }
   | { kind: 'leadingCoefficient' }
   | { kind: 'misplacedNumber' }
@@ -60,10 +63,14 @@ export type FormulaError = { corrections?: Correction[] } & (
   | { kind: 'unexpectedCharacter'; character: string }
 );
 
+export type EquationTextFault = 'condition' | 'wordForPlus' | 'incompleteArrow' | 'bondInFormula';
+
 export type EquationError = { corrections?: Correction[] } & (
   | { kind: 'emptyEquation' }
   | { kind: 'tooLong'; maxLength: number }
   | { kind: 'tooManySpecies'; maxSpeciesCount: number }
+  | { kind: 'polymer' }
+  | { kind: EquationTextFault }
   | { kind: 'missingArrow' }
   | { kind: 'severalArrows' }
   | { kind: 'ambiguousArrow' }

@@ -104,6 +104,10 @@ export type FieldState = {
   corrections?: Correction[];
   /** The parsed formula and its sum, where Mᵣ was typed as a formula. */
   formula?: { formulaText: string; massSum: string };
+  /** Present where Mᵣ was typed as a formula. */
+  isKnownGas?: boolean;
+  /** A doubt that does not block the calculation. */
+  warning?: string;
   isUnlikely?: boolean;
   mayMeanCm3?: boolean;
 };
@@ -143,6 +147,8 @@ export type RouteDefinition = {
   /** Balanced equations that are offered as one tap. */
   commonEquations?: string[];
   hasTitre?: boolean;
+  /** The Mᵣ field must describe a gas. */
+  needsGas?: boolean;
   /** The stages of a route that has several, for the learner to follow unaided. */
   plan?: string[];
   /** The last relationship, which gives the result from the two operands. */

@@ -6,9 +6,17 @@ export function describeEquationError(error: EquationError): string {
     case 'emptyEquation':
       return 'Enter an equation, such as H2 + O2 → H2O.';
     case 'tooLong':
+    case 'polymer':
       return describeFormulaError(error);
     case 'tooManySpecies':
       return `That is too many substances. Use up to ${error.maxSpeciesCount}.`;
+    case 'condition':
+      return 'Leave out heat, energy and conditions. Only the substances are counted.';
+    case 'wordForPlus':
+      return 'Put a + sign between the substances.';
+    case 'bondInFormula':
+      return 'Leave the bonds out of each formula. An = sign counts as an arrow.';
+    case 'incompleteArrow':
     case 'missingArrow':
       return 'Put an arrow (→ or ->) between the reactants and the products.';
     case 'severalArrows':

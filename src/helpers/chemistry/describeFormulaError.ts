@@ -20,6 +20,12 @@ export function describeFormulaError(error: FormulaError): string {
       return 'Did you mean the letter O, for oxygen, instead of a zero?';
     case 'capitalIForSmallL':
       return 'Did you mean a small L instead of a capital i? The two look alike.';
+    case 'oneForSmallL':
+      return 'Did you mean a small L instead of the number 1? The two look alike.';
+    case 'superscriptCount':
+      return 'A count is written low, as in CO₂. A raised number is a charge and needs a sign, as in Fe³⁺.';
+    case 'polymer':
+      return 'Polymers written with n cannot be counted here. Put a number in place of each n.';
     case 'zeroCount':
       return 'A count in a formula must be a whole number, 1 or more.';
     case 'leadingCoefficient':

@@ -3,9 +3,12 @@ import type { Result } from '../../types/result';
 import { normaliseTypedText } from '../numbers/normaliseTypedText';
 import { correctTerms } from './correctTerms';
 import { findArrow, type Arrow } from './findArrow';
+import { formatEquation } from './formatEquation';
 import { formatFormula } from './formatFormula';
+import { hasPolymerNotation } from './hasPolymerNotation';
 import { MAX_SPECIES_COUNT, MAX_TEXT_LENGTH } from './inputLimits';
 import { parseTerm } from './parseTerm';
+import { repairEquationText } from './repairEquationText';
 import { splitTerms, type Term } from './splitTerms';
 
 function isEmptySide(terms: Term[]): boolean {
@@ -52,7 +55,12 @@ function findAmbiguousArrow(
   return { kind: 'ambiguousArrow', corrections };
 }
 
-function readEquation(text: string, arrow: Arrow): Result<Equation, EquationError> {
+function readEquation(text: string): Result<Equation, EquationError> {
+  const arrowResult = findArrow(text);
+  if (!arrowResult.ok) {
+    return arrowResult;
+  }
+  const arrow = arrowResult.value;
   const reactantTerms = splitTerms(text, 0, arrow.start);
   const productTerms = splitTerms(text, arrow.end, text.length);
   const termCountError = findTermCountError(reactantTerms, productTerms);
@@ -82,6 +90,21 @@ function readEquation(text: string, arrow: Arrow): Result<Equation, EquationErro
   return error ? { ok: false, error } : { ok: true, value: equation };
 }
 
+/** Finds a cause in the whole of `text`, which failed to parse, that explains it better than a term. */
+function diagnoseText(text: string): EquationError | undefined {
+  if (hasPolymerNotation(text)) {
+    return { kind: 'polymer' };
+  }
+  const repair = repairEquationText(text);
+  if (!repair) {
+    return undefined;
+  }
+  const equation = readEquation(repair.text);
+  const label = equation.ok ? formatEquation(equation.value) : repair.text;
+  const isUsable = equation.ok || Boolean(equation.error.corrections?.length);
+  return { kind: repair.fault, corrections: isUsable ? [{ text: repair.text, label }] : undefined };
+}
+
 /** Reads a symbol equation. Numbers before the formulae become its coefficients. */
 export function parseEquation(text: string): Result<Equation, EquationError> {
   // A pasted equation may bring the full stop of its sentence.
@@ -92,6 +115,6 @@ export function parseEquation(text: string): Result<Equation, EquationError> {
   if (normalised.length > MAX_TEXT_LENGTH) {
     return { ok: false, error: { kind: 'tooLong', maxLength: MAX_TEXT_LENGTH } };
   }
-  const arrow = findArrow(normalised);
-  return arrow.ok ? readEquation(normalised, arrow.value) : arrow;
+  const equation = readEquation(normalised);
+  return equation.ok ? equation : { ok: false, error: diagnoseText(normalised) ?? equation.error };
 }

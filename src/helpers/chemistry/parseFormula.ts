@@ -2,6 +2,7 @@ import type { Correction, Formula, FormulaError } from '../../types/chemistry';
 import type { Result } from '../../types/result';
 import { normaliseTypedText } from '../numbers/normaliseTypedText';
 import { formatFormula } from './formatFormula';
+import { hasPolymerNotation } from './hasPolymerNotation';
 import { MAX_TEXT_LENGTH } from './inputLimits';
 import { readFormula } from './readFormula';
 
@@ -26,6 +27,9 @@ export function parseFormula(text: string): Result<Formula, FormulaError> {
     return { ok: false, error: { kind: 'tooLong', maxLength: MAX_TEXT_LENGTH } };
   }
   const formula = readFormula(normalised);
+  if (!formula.ok && hasPolymerNotation(normalised)) {
+    return { ok: false, error: { kind: 'polymer' } };
+  }
   if (formula.ok || !formula.error.corrections) {
     return formula;
   }

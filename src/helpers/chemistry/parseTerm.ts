@@ -42,10 +42,12 @@ function createSpeciesError(
 
 function listSpaceCorrections(formulaText: string): Correction[] {
   const separated = createCorrection(formulaText.replace(SPACE_BEFORE_FORMULA, '$1 + '));
+  const [firstText = ''] = separated.text.split(' + ');
+  const corrections = parseFormula(firstText).ok ? [separated] : [];
   const formula = parseFormula(formulaText);
   return formula.ok
-    ? [separated, { text: formulaText.replace(/ /g, ''), label: formatFormula(formula.value) }]
-    : [separated];
+    ? [...corrections, { text: formulaText.replace(/ /g, ''), label: formatFormula(formula.value) }]
+    : corrections;
 }
 
 /** Reads a formula with an optional coefficient. Corrections replace `text` alone. */

@@ -1,6 +1,7 @@
 import type { Formula, FormulaError } from '../../types/chemistry';
 import type { Result } from '../../types/result';
 import { replaceSuperscripts } from '../numbers/scriptDigits';
+import { correctDigitOne } from './correctDigitOne';
 import { countAtoms } from './countAtoms';
 import { createCorrection } from './createCorrection';
 import { diagnoseUnknownSymbol } from './diagnoseUnknownSymbol';
@@ -14,11 +15,26 @@ const SPACE_BEFORE_CHARGE = /([\d₀-₉]) +(?=\d ?[+-])/;
 const SPACE_BETWEEN_DIGITS = /[\d₀-₉] +[\d₀-₉]/;
 /** `HCI` would count as carbon and iodine. `CI4` alone is a real compound of the two. */
 const MISTYPED_SMALL_L = /(?!^CI[4₄]$)([AC])I(?![a-z])/;
+/** A raised number with no sign, as in `CO²`. After a count, as in `SO4^2`, it starts a charge. */
+const SUPERSCRIPT_COUNT = /([A-Za-z)])\^(?=\d+(?![\d+-]))/g;
+
+function diagnoseSuffixError(text: string, error: FormulaError): FormulaError {
+  const loweredText = text.replace(SUPERSCRIPT_COUNT, '$1');
+  return loweredText === text
+    ? error
+    : { kind: 'superscriptCount', corrections: [createCorrection(loweredText)] };
+}
 
 function readCompactFormula(text: string): Result<Formula, FormulaError> {
+  // This precedes the suffix, which would read `C1-` as carbon with a charge of 1−.
+  const correctedText = correctDigitOne(text);
+  if (correctedText !== text) {
+    const corrections = [createCorrection(correctedText)];
+    return { ok: false, error: { kind: 'oneForSmallL', corrections } };
+  }
   const suffix = readFormulaSuffix(text);
   if (!suffix.ok) {
-    return suffix;
+    return { ok: false, error: diagnoseSuffixError(text, suffix.error) };
   }
   const { start, charge, state } = suffix.value;
   const body = text.slice(0, start);

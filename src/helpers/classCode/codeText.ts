@@ -23,6 +23,8 @@ export const CODE_LENGTH = 8;
 const GROUP_LENGTH = CODE_LENGTH / 2;
 const PAYLOAD_LENGTH = CODE_LENGTH - 1;
 const MAX_INPUT_LENGTH = 100;
+/** A pasted code may bring the punctuation of its sentence. */
+const IGNORED_CHARACTERS = /[\s-]|^["'“‘(]+|[.,;!"'”’)]+$/g;
 
 /**
  * Each position has a different non-zero weight modulo a prime (the check digit's own is −1), so
@@ -49,9 +51,9 @@ export function parseCode(text: string): Result<number, ClassCodeError> {
   if (text.length > MAX_INPUT_LENGTH) {
     return { ok: false, error: { kind: 'tooLong' } };
   }
-  const characters = [...normaliseTypedText(text).toUpperCase().replace(/[\s-]/g, '')].map(
-    character => LOOK_ALIKES[character] ?? character,
-  );
+  const characters = [
+    ...normaliseTypedText(text).toUpperCase().replace(IGNORED_CHARACTERS, ''),
+  ].map(character => LOOK_ALIKES[character] ?? character);
   const character = characters.find(candidate => !ALPHABET.includes(candidate));
   if (character !== undefined) {
     return { ok: false, error: { kind: 'invalidCharacter', character } };

@@ -5,14 +5,16 @@ import { UNIT_DEFINITIONS } from '../units/unitDefinitions';
 
 /** Most unit conversions in the course are a factor of 10³. */
 const CONVERSION_EXPONENT = 3;
+/** The end of "concentration by mass" or "energy per mole", which its unit makes redundant. */
+const QUANTITY_QUALIFIER = / (?:by|in|per) \w+$/;
 
 function describeWrongQuantity(givenUnit: Unit, expectedUnit?: Unit): string {
   if (expectedUnit === undefined) {
     return 'Always check units: this answer has no unit.';
   }
   const givenQuantity = UNIT_DEFINITIONS[givenUnit].quantity;
-  const expectedQuantity = UNIT_DEFINITIONS[expectedUnit].quantity;
-  return `Always check units: ${givenUnit} measures ${givenQuantity}, but the question asks for ${expectedQuantity}.`;
+  const expectedQuantity = UNIT_DEFINITIONS[expectedUnit].quantity.replace(QUANTITY_QUALIFIER, '');
+  return `Always check units: ${givenUnit} measures ${givenQuantity}, but the question asks for ${expectedQuantity} in ${expectedUnit}.`;
 }
 
 function describePowerOfTen(exponent: number): string {

@@ -1,16 +1,13 @@
 import type { CourseLevel } from '../../types/course';
 import type { Note } from '../../types/notes';
-import { isInCourse } from '../course/isInCourse';
 import { getPlainText, removeFencedBlocks } from './noteMarkup';
 
 /** Study text with formulae is read slowly. */
 const CHARACTERS_PER_MINUTE = 650;
 
-/** The notes and practicals that open in the reader, as opposed to equations and symbols. */
-export function listReadableNotes(notes: Note[], level: CourseLevel): Note[] {
-  return notes.filter(
-    note => (note.kind === 'note' || note.kind === 'practical') && isInCourse(note, level),
-  );
+/** Notes and practicals open in the reader. Equations and symbols do not. */
+export function isReadableNote(note: Note): boolean {
+  return note.kind === 'note' || note.kind === 'practical';
 }
 
 /** Removes the Higher and separate-only blocks that a learner at `level` is not examined on. */

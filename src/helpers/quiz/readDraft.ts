@@ -3,8 +3,7 @@ import type { AnswerDraft, NumericDraft } from '../../types/attempts';
 import type { Question } from '../../types/questions';
 import type { Result } from '../../types/result';
 import type { Unit } from '../../types/units';
-import { describeNumberError } from '../numbers/describeNumberError';
-import { parseNumber } from '../numbers/parseNumber';
+import { parseQuantity } from '../numbers/parseQuantity';
 
 export function getNumericDraft(draft: AnswerDraft | null): NumericDraft {
   return typeof draft === 'object' && draft !== null && 'text' in draft ? draft : { text: '' };
@@ -21,9 +20,12 @@ export function readNumericDraft(
   expected: { unit?: Unit },
   draft: NumericDraft,
 ): Result<NumericAnswer, string> {
-  const number = parseNumber(draft.text);
+  const number = parseQuantity(draft.text, {
+    unit: draft.unit,
+    hasUnitPicker: expected.unit !== undefined,
+  });
   if (!number.ok) {
-    return { ok: false, error: describeNumberError(number.error) };
+    return number;
   }
   if (expected.unit !== undefined && draft.unit === undefined) {
     return { ok: false, error: 'Choose a unit for your answer.' };

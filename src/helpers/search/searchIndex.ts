@@ -1,4 +1,4 @@
-import { foldText, listQueryWords } from './searchText';
+import { findQueryWord, foldText, listQueryWords, type QueryWord } from './searchText';
 
 const EXCERPT_LEAD_LENGTH = 24;
 const EXCERPT_LENGTH = 110;
@@ -7,6 +7,7 @@ export type SearchEntry<Item> = {
   item: Item;
   body: string;
   foldedTitle: string;
+  foldedKeywords: string;
   foldedBody: string;
 };
 
@@ -17,32 +18,47 @@ export function createSearchEntry<Item>(
   item: Item,
   title: string,
   body: string,
+  keywords = '',
 ): SearchEntry<Item> {
-  return { item, body, foldedTitle: foldText(title), foldedBody: foldText(body) };
+  return {
+    item,
+    body,
+    foldedTitle: foldText(title),
+    foldedKeywords: foldText(keywords),
+    foldedBody: foldText(body),
+  };
+}
+
+function listMissingWords(foldedText: string, words: QueryWord[]): QueryWord[] {
+  return words.filter(word => findQueryWord(foldedText, word) === -1);
 }
 
 /**
- * Finds the entries that contain every word of `query`: titles that start with it, then other
- * title matches, then body matches. Each group keeps the order of `entries`.
+ * Finds the entries that contain every word of `query`: titles that start with its first word, then
+ * other title, keyword and body matches. Each group keeps the order of `entries`.
  */
 export function searchEntries<Item>(
   entries: SearchEntry<Item>[],
   query: string,
 ): SearchMatch<Item>[] {
   const words = listQueryWords(query);
-  const phrase = words.join(' ');
   const prefixMatches: SearchMatch<Item>[] = [];
   const titleMatches: SearchMatch<Item>[] = [];
+  const keywordMatches: SearchMatch<Item>[] = [];
   const bodyMatches: SearchMatch<Item>[] = [];
   for (const entry of entries) {
-    const missingWords = words.filter(word => !entry.foldedTitle.includes(word));
-    if (missingWords[0] === undefined) {
-      (entry.foldedTitle.startsWith(phrase) ? prefixMatches : titleMatches).push({ entry });
-    } else if (missingWords.every(word => entry.foldedBody.includes(word))) {
-      bodyMatches.push({ entry, excerptStart: entry.foldedBody.indexOf(missingWords[0]) });
+    const nonTitleWords = listMissingWords(entry.foldedTitle, words);
+    const bodyWords = listMissingWords(entry.foldedKeywords, nonTitleWords);
+    if (nonTitleWords.length === 0) {
+      const isPrefix = words[0] && findQueryWord(entry.foldedTitle, words[0]) === 0;
+      (isPrefix ? prefixMatches : titleMatches).push({ entry });
+    } else if (bodyWords[0] === undefined) {
+      keywordMatches.push({ entry });
+    } else if (bodyWords.every(word => findQueryWord(entry.foldedBody, word) !== -1)) {
+      bodyMatches.push({ entry, excerptStart: findQueryWord(entry.foldedBody, bodyWords[0]) });
     }
   }
-  return [...prefixMatches, ...titleMatches, ...bodyMatches];
+  return [...prefixMatches, ...titleMatches, ...keywordMatches, ...bodyMatches];
 }
 
 /** A few words of the body around the match, or its opening for a match in the title. */

@@ -5,10 +5,13 @@ import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { isInCourse } from '../../helpers/course/isInCourse';
 import type { StudyItem } from '../../helpers/search/createStudyIndex';
 import { getExcerpt, searchEntries, type SearchEntry } from '../../helpers/search/searchIndex';
 import { formatCount } from '../../helpers/text/formatCount';
+import { useAppSelector } from '../../providers/StoreProvider';
 import { useAppNavigation } from '../../providers/useAppNavigation';
+import { selectCourseLevel } from '../../store/selectors';
 import { TOPIC_COLOURS } from '../../theme/colours';
 import type { GlossaryTerm } from '../../types/notes';
 import { TermSheet } from './TermSheet';
@@ -62,7 +65,13 @@ export const SearchResults = memo(function SearchResults({
   getIndex,
   onQueryChange,
 }: Props): ReactElement {
-  const matches = useMemo(() => searchEntries(getIndex(), query), [getIndex, query]);
+  const level = useAppSelector(selectCourseLevel);
+  const [unfilteredQuery, setUnfilteredQuery] = useState<string>();
+  const allMatches = useMemo(() => searchEntries(getIndex(), query), [getIndex, query]);
+  const matches =
+    query === unfilteredQuery
+      ? allMatches
+      : allMatches.filter(match => isInCourse(match.entry.item, level));
   const isTyping = useDeferredValue(query, '') !== query;
   const [term, setTerm] = useState<GlossaryTerm>();
   useAnnouncement(formatCount(matches.length, 'result'));
@@ -75,13 +84,23 @@ export const SearchResults = memo(function SearchResults({
           <ResultRow item={match.entry.item} excerpt={getExcerpt(match)} onTermPress={setTerm} />
         )}
         empty={
-          <EmptyState
-            isCompact
-            title="Nothing found"
-            message={emptyMessage}
-            actionLabel={clearLabel}
-            onAction={() => onQueryChange('')}
-          />
+          allMatches.length > 0 ? (
+            <EmptyState
+              isCompact
+              title="Not in your course"
+              message={`Found ${formatCount(allMatches.length, 'result')} in Higher or separate Chemistry, which your exams do not cover.`}
+              actionLabel="Show anyway"
+              onAction={() => setUnfilteredQuery(query)}
+            />
+          ) : (
+            <EmptyState
+              isCompact
+              title="Nothing found"
+              message={emptyMessage}
+              actionLabel={clearLabel}
+              onAction={() => onQueryChange('')}
+            />
+          )
         }
       />
       {term && <TermSheet term={term} linksToTopic onClose={() => setTerm(undefined)} />}

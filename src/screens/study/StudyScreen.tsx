@@ -14,12 +14,15 @@ import { SearchResults } from './SearchResults';
 import { TopicBrowser } from './TopicBrowser';
 
 export function StudyScreen(): ReactElement {
-  const { listNotes, listTerms } = useContent();
+  const { listNotes, listTerms, topics } = useContent();
   const level = useAppSelector(selectCourseLevel);
   const [query, setQuery] = useState('');
   const getIndex = useMemo(
-    () => computeOnce(() => createStudyIndex(listNotes(), listTerms(), level)),
-    [listNotes, listTerms, level],
+    () =>
+      computeOnce(() =>
+        createStudyIndex({ notes: listNotes(), terms: listTerms(), topics }, level),
+      ),
+    [listNotes, listTerms, topics, level],
   );
   const isSearching = query.trim() !== '';
   return (

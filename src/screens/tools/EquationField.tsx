@@ -5,13 +5,18 @@ import { isIncompleteInput } from '../../helpers/chemistry/isIncompleteInput';
 import { parseEquation } from '../../helpers/chemistry/parseEquation';
 import { NotationField, type NotationFieldProps } from './NotationField';
 
+type Props = NotationFieldProps & { placeholder?: string };
+
 /** Includes its own `FormulaKeys`, parsed form, error message and corrections. */
-export function EquationField(fieldProps: NotationFieldProps): ReactElement {
+export function EquationField({
+  placeholder = 'e.g. H2 + O2 → H2O',
+  ...fieldProps
+}: Props): ReactElement {
   const equation = parseEquation(fieldProps.text);
   return (
     <NotationField
       {...fieldProps}
-      placeholder="e.g. H2 + O2 → H2O"
+      placeholder={placeholder}
       reading={
         equation.ok
           ? { ok: true, value: formatEquation(equation.value) }

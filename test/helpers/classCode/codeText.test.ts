@@ -78,3 +78,7 @@ it.each([
 it('throws for a payload that does not fit', () => {
   expect(() => formatCode(23 ** 7)).toThrow(/payload 3404825447/);
 });
+
+it.each(['DX92CXFD.', '“DX92-CXFD”,', '(dx92 cxfd)'])('ignores the punctuation around %s', text => {
+  expect(parseCode(text)).toEqual({ ...parseCode('DX92CXFD'), ok: true });
+});

@@ -49,13 +49,22 @@ it('finds a term from an American spelling with stray spaces', async () => {
   expect(screen.getByText('Sulfur dioxide')).toBeOnTheScreen();
 });
 
-it('finds nothing for a term outside the course, and offers the full list', async () => {
+it('offers the full list when nothing matches', async () => {
+  await openGlossary();
+
+  await typeText('Search terms', 'phlogiston');
+  await pressControl('Show all terms');
+
+  expect(screen.getByRole('button', { name: 'Acid' })).toBeOnTheScreen();
+});
+
+it('shows a term outside the course only on request', async () => {
   const courseLevel = { tier: 'foundation', course: 'combined' };
   await openGlossary({ prepare: store => store.dispatch(changeSettings({ courseLevel })) });
 
   await typeText('Search terms', 'phytomining');
-  expect(screen.getByText('Nothing found')).toBeOnTheScreen();
-  await pressControl('Show all terms');
+  expect(screen.getByText('Not in your course')).toBeOnTheScreen();
+  await pressControl('Show anyway');
 
-  expect(screen.getByRole('button', { name: 'Acid' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Phytomining/ })).toBeOnTheScreen();
 });

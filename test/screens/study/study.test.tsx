@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { changeSettings } from '../../../src/store/settingsSlice';
 import { content } from '../../support/content';
 import { answerQuestion, getShownQuestion } from '../../support/playQuestions';
 import { pressControl, renderApp, typeText } from '../../support/renderApp';
@@ -105,6 +106,18 @@ describe('search', () => {
     await pressControl(NOTE_TITLE);
 
     expect(screen.getByRole('heading', { name: NOTE_TITLE })).toBeOnTheScreen();
+  });
+
+  it('offers the matches that are outside the course', async () => {
+    const courseLevel = { tier: 'foundation', course: 'combined' };
+    screen.unmount();
+    await renderApp({ prepare: store => store.dispatch(changeSettings({ courseLevel })) });
+    await pressControl('Study', 'tab');
+    await typeText('Search notes', 'avogadro');
+
+    await pressControl('Show anyway');
+
+    expect(screen.getAllByRole('button', { name: /Avogadro/ })).not.toHaveLength(0);
   });
 
   it('says when nothing matches', async () => {

@@ -72,15 +72,15 @@ function describeCoefficientHint(
     case 'clearFraction': {
       const target = { quantity, speciesIndex: hint.fractionalIndex };
       const row = splitRow(equation, coefficients, target);
-      const fraction = formatFraction(
-        Math.abs(row.oppositeTotal - row.sameSideRemainder),
-        Math.abs(row.amountPerUnit),
-      );
+      const numerator = Math.abs(row.oppositeTotal - row.sameSideRemainder);
+      const denominator = Math.abs(row.amountPerUnit);
+      const fraction = formatFraction(numerator, denominator);
+      const scaledValue = formatFraction(numerator * hint.factor, denominator);
       const fractionalFormula = formatFormula(getSpecies(equation, hint.fractionalIndex));
       return [
         `${rowText} To match it you would need ${fraction} in front of ${fractionalFormula}, but the numbers must be whole.`,
         `${speciesText} Scale this one up first, then the rest, to clear the fraction.`,
-        `${valueText} Multiplying ${fraction} by ${hint.factor} gives a whole number. Then match each row again.`,
+        `${valueText} With ${hint.factor} times as much of everything, ${fractionalFormula} can be ${scaledValue} instead of ${fraction}. Then match each row again.`,
       ];
     }
     case 'resetAnchor':

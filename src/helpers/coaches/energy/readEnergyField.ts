@@ -1,7 +1,6 @@
 import type { EnergyForm, EnergyIssue } from '../../../types/energy';
 import type { Result } from '../../../types/result';
-import { describeNumberError } from '../../numbers/describeNumberError';
-import { parseNumber } from '../../numbers/parseNumber';
+import { parseQuantity } from '../../numbers/parseQuantity';
 import type { EnergyField } from './listEnergyFields';
 
 const MIN_BOND_ENERGY_KJ_PER_MOL = 50;
@@ -32,9 +31,9 @@ export function readEnergyField(
   { name, kind }: EnergyField,
 ): Result<number, EnergyIssue> {
   const text = form.texts[name] ?? '';
-  const number = parseNumber(text);
+  const number = parseQuantity(text, { unit: kind === 'count' ? undefined : 'kJ/mol' });
   if (!number.ok) {
-    return { ok: false, error: { kind: 'invalid', message: describeNumberError(number.error) } };
+    return { ok: false, error: { kind: 'invalid', message: number.error } };
   }
   const message = describeInvalidValue(kind, number.value);
   if (message) {

@@ -138,6 +138,7 @@ export const DIRECT_ROUTES = {
   gasVolumeFromMass: {
     id: 'gasVolumeFromMass',
     label: 'Mass of gas',
+    needsGas: true,
     fields: [mass, relativeFormulaMass],
     plan: ['Turn the mass into moles.', 'Turn the moles into a volume.'],
     relationship: RELATIONSHIPS.gasVolumeFromMoles,
@@ -150,6 +151,7 @@ export const DIRECT_ROUTES = {
   massFromGasVolume: {
     id: 'massFromGasVolume',
     label: 'Gas volume and Mᵣ',
+    needsGas: true,
     fields: [gasVolume, relativeFormulaMass],
     plan: ['Turn the volume into moles.', 'Turn the moles into a mass.'],
     relationship: RELATIONSHIPS.massFromMoles,

@@ -1,5 +1,6 @@
 import type { Derivation, Species } from '../../../types/quantityCoach';
 import { applyMoleRatio, findLimitingReactant } from '../../calculations/moleRatios';
+import { findIntegerFactor } from '../balancing/fractions';
 import { applyRelationship } from './applyRelationship';
 import { deriveFormulaMass, mapAnticipatedErrors } from './derivations';
 import { RELATIONSHIPS } from './relationships';
@@ -8,7 +9,12 @@ import { createOperation, createTerm, formatWorkingValue } from './workingLines'
 type ReactantMoles = { species: Species; derivation: Derivation };
 
 function describeRatio(known: Species, target: Species): string {
-  return `The equation has ${known.coefficient} mol of ${known.formulaText} for every ${target.coefficient} mol of ${target.formulaText}, a ratio of ${known.coefficient}\u00A0:\u00A0${target.coefficient}.`;
+  const coefficients = [known.coefficient, target.coefficient];
+  const formatRatio = (divisor: number): string =>
+    coefficients.map(value => value / divisor).join('\u00A0:\u00A0');
+  const factor = findIntegerFactor(coefficients);
+  const ratio = factor > 1 ? `${formatRatio(1)}, or ${formatRatio(factor)}` : formatRatio(1);
+  return `The equation has ${known.coefficient} mol of ${known.formulaText} for every ${target.coefficient} mol of ${target.formulaText}, a ratio of ${ratio}.`;
 }
 
 export function deriveSpeciesMass(species: Species): Derivation {

@@ -1,24 +1,29 @@
 import type { CoachSetup } from '../../../types/coachSetup';
 import type { FieldDefinition, FieldState } from '../../../types/quantityCoach';
+import type { Unit } from '../../../types/units';
 import { calculateRelativeFormulaMass } from '../../chemistry/calculateRelativeFormulaMass';
 import { describeFormulaError } from '../../chemistry/describeFormulaError';
 import { describeMissingAtomicMass } from '../../chemistry/describeMissingAtomicMass';
 import { formatFormula } from '../../chemistry/formatFormula';
 import { formatRelativeFormulaMassSum } from '../../chemistry/formatRelativeFormulaMassSum';
+import { isKnownGas } from '../../chemistry/isKnownGas';
 import { parseFormula } from '../../chemistry/parseFormula';
 import { describeNumberError } from '../../numbers/describeNumberError';
 import { normaliseTypedText } from '../../numbers/normaliseTypedText';
 import { parseNumber } from '../../numbers/parseNumber';
+import { parseQuantity } from '../../numbers/parseQuantity';
 import { convertUnit } from '../../units/convertUnit';
 import { MIN_RELATIVE_FORMULA_MASS, QUANTITIES } from './quantities';
 import { findInput } from './setupInputs';
 
-type Reading = Pick<FieldState, 'value' | 'error' | 'corrections' | 'formula'>;
+type Reading = Pick<FieldState, 'value' | 'error' | 'corrections' | 'formula' | 'isKnownGas'>;
 
 /** Within these magnitudes, the longest route cannot overflow or underflow. */
 const MAX_MAGNITUDE = 1e30;
 const MIN_MAGNITUDE = 1e-30;
 const MIN_SUSPICIOUS_VOLUME_DM3 = 5;
+/** Mᵣ has no unit, but it equals the molar mass in this one. */
+const MOLAR_MASS_UNIT = 'g/mol';
 /** `02` is a mistyped O₂, not the number 2. */
 const FORMULA_START = /^(?:[a-z([]|0\d)/i;
 
@@ -38,10 +43,13 @@ function findRangeError({ quantity }: FieldDefinition, value: number): string | 
   return undefined;
 }
 
-function readNumber(field: FieldDefinition, text: string): Reading {
-  const number = parseNumber(text);
+function readNumber(field: FieldDefinition, text: string, unit?: Unit): Reading {
+  const number = parseQuantity(text, {
+    unit: field.quantity === QUANTITIES.relativeFormulaMass ? MOLAR_MASS_UNIT : unit,
+    hasUnitPicker: field.units.length > 1,
+  });
   if (!number.ok) {
-    return { error: describeNumberError(number.error) };
+    return { error: number.error };
   }
   const error = findRangeError(field, number.value);
   return error ? { error } : { value: number.value };
@@ -60,6 +68,7 @@ function readFormulaMass(text: string): Reading {
   const formulaText = formatFormula(formula.value);
   return {
     value: mass.value,
+    isKnownGas: isKnownGas(formula.value),
     formula: massSum.ok ? { formulaText, massSum: massSum.value } : undefined,
   };
 }
@@ -79,7 +88,7 @@ export function readField(setup: CoachSetup, field: FieldDefinition): FieldState
   const { quantity } = field;
   const text = input.value;
   const isFormula = quantity === QUANTITIES.relativeFormulaMass && isFormulaText(text);
-  const reading = isFormula ? readFormulaMass(text) : readNumber(field, text);
+  const reading = isFormula ? readFormulaMass(text) : readNumber(field, text, unit);
   const { value = 0 } = reading;
   const converted = unit && quantity.unit ? convertUnit(value, unit, quantity.unit) : value;
   return {

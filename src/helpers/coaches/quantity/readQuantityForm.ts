@@ -10,6 +10,7 @@ import { calculateMolesFromMass } from '../../calculations/moles';
 import { removeResidue } from '../../numbers/rounding';
 import { readBuretteTable } from './buretteTable';
 import { COACH_UNKNOWNS } from './coachUnknowns';
+import { describeGasWarning } from './describeGasWarning';
 import { FIELDS } from './fields';
 import { QUANTITIES } from './quantities';
 import { readField } from './readField';
@@ -48,6 +49,12 @@ function checkConcentration(
   return { ...state, isUnlikely: removeResidue(molar) > QUANTITIES.concentration.maxValue };
 }
 
+function checkGas(state: FieldState): FieldState {
+  return state.formula && !state.isKnownGas
+    ? { ...state, warning: describeGasWarning(state.formula.formulaText) }
+    : state;
+}
+
 function readFields(setup: CoachSetup, route: RouteDefinition, reaction?: Reaction): FieldState[] {
   const states = route.fields.map(field => readField(setup, field));
   if (!reaction && states.some(needsFormulaMass)) {
@@ -59,7 +66,9 @@ function readFields(setup: CoachSetup, route: RouteDefinition, reaction?: Reacti
   const relativeFormulaMass =
     findSpecies(reaction, 'knownSpecies')?.relativeFormulaMass ??
     states.find(state => state.field === FIELDS.relativeFormulaMass)?.value;
-  return states.map(state => checkConcentration(state, relativeFormulaMass));
+  return states.map(state =>
+    route.needsGas ? checkGas(state) : checkConcentration(state, relativeFormulaMass),
+  );
 }
 
 /** An unknown or route that the coach does not have gives way to its default. */

@@ -14,16 +14,13 @@ import { describeMissingAtomicMass } from '../../chemistry/describeMissingAtomic
 import { formatEquation } from '../../chemistry/formatEquation';
 import { formatFormula } from '../../chemistry/formatFormula';
 import { formatRelativeFormulaMassSum } from '../../chemistry/formatRelativeFormulaMassSum';
+import { isKnownGas } from '../../chemistry/isKnownGas';
 import { listSpecies } from '../../chemistry/listSpecies';
 import { parseEquation } from '../../chemistry/parseEquation';
 import { parseFormula } from '../../chemistry/parseFormula';
 import { solveCoefficients } from '../../chemistry/solveCoefficients';
 import { tallyEquation } from '../../chemistry/tallyEquation';
 import { findInput } from './setupInputs';
-
-/** The course's gases at room temperature, for equations that have no state symbols. */
-const COMMON_GASES =
-  'H₂ N₂ O₂ O₃ F₂ Cl₂ CO CO₂ NO NO₂ N₂O NH₃ SO₂ H₂S HCl HBr HI CH₄ C₂H₂ C₂H₄ C₂H₆ C₃H₆ C₃H₈ C₄H₈ C₄H₁₀';
 
 function formatWithoutState(formula: Formula): string {
   return formatFormula({ ...formula, state: undefined });
@@ -66,9 +63,7 @@ function readSpecies(equation: Equation): Result<Species[], string> {
         coefficient: equation.coefficients[index] ?? 1,
         relativeFormulaMass: mass.value,
         massSum: massSum.value,
-        isKnownGas: formula.state
-          ? formula.state === 'g'
-          : COMMON_GASES.split(' ').includes(formulaText),
+        isKnownGas: isKnownGas(formula),
       });
     }
   }

@@ -5,6 +5,7 @@ import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { Stack } from '../../../components/Stack';
 import { computeOnce } from '../../../helpers/collections/computeOnce';
+import { isInCourse } from '../../../helpers/course/isInCourse';
 import { groupTermsByLetter } from '../../../helpers/glossary/groupTermsByLetter';
 import { createStudyIndex } from '../../../helpers/search/createStudyIndex';
 import { useContent } from '../../../providers/ContentProvider';
@@ -21,10 +22,14 @@ export function GlossaryScreen({ navigation }: ScreenProps<'Glossary'>): ReactEl
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const groups = useMemo(() => groupTermsByLetter(listTerms(), level), [listTerms, level]);
-  const terms = useMemo(() => groups.flatMap(group => group.terms), [groups]);
   const getIndex = useMemo(
-    () => computeOnce(() => createStudyIndex([], terms, level)),
-    [terms, level],
+    () =>
+      computeOnce(() => {
+        const courseTerms = groups.flatMap(group => group.terms);
+        const otherTerms = listTerms().filter(term => !isInCourse(term, level));
+        return createStudyIndex({ terms: [...courseTerms, ...otherTerms] }, level);
+      }),
+    [groups, listTerms, level],
   );
   return (
     <Screen
@@ -46,7 +51,7 @@ export function GlossaryScreen({ navigation }: ScreenProps<'Glossary'>): ReactEl
       ) : (
         <SearchResults
           query={deferredQuery}
-          emptyMessage="No term in your course matches. Check the spelling, or try a shorter word."
+          emptyMessage="No term matches. Check the spelling, or try a shorter word."
           clearLabel="Show all terms"
           getIndex={getIndex}
           onQueryChange={setQuery}

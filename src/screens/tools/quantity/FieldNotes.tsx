@@ -27,6 +27,7 @@ export function FieldNotes({ state, feedback: { tone, message }, editor }: Props
           onTextChange={text => editor.changeField(state, { text })}
         />
       )}
+      {state.warning && <FieldMessage message={state.warning} tone="warning" />}
       {state.mayMeanCm3 && <FieldMessage message="Did you mean cm³?" tone="warning" />}
       {state.mayMeanCm3 && (
         <ChipRow>

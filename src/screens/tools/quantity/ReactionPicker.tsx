@@ -7,6 +7,7 @@ import { ChoiceChips } from '../../../components/ChoiceChips';
 import { FieldMessage } from '../../../components/FieldMessage';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { describeGasWarning } from '../../../helpers/coaches/quantity/describeGasWarning';
 import type { Reaction, SpeciesSelection } from '../../../types/quantityCoach';
 import { CourseEquationSheet } from '../CourseEquationSheet';
 import { EquationField } from '../EquationField';
@@ -37,10 +38,7 @@ function SpeciesChoice({ selection, editor }: ChoiceProps): ReactElement {
         </>
       )}
       {isGas && species && !species.isKnownGas && (
-        <FieldMessage
-          tone="warning"
-          message={`Check that ${species.formulaText} is a gas here. This method only works for gases.`}
-        />
+        <FieldMessage tone="warning" message={describeGasWarning(species.formulaText)} />
       )}
     </Stack>
   );
@@ -73,6 +71,7 @@ export function ReactionPicker({ reaction, commonEquations, editor }: Props): Re
       <View onFocus={() => editor.activateField(undefined)}>
         <EquationField
           label="Balanced equation"
+          placeholder="e.g. 2H2 + O2 → 2H2O"
           text={editor.setup.equationText ?? ''}
           onTextChange={changeEquation}
         />

@@ -42,7 +42,7 @@ export function RateBars({ multipliers }: { multipliers: RateMultipliers }): Rea
         </Stack>
       ))}
       <Text preset="caption" colour="textMuted">
-        An illustration, not measured data. Baseline = × 1.
+        An illustration, not measured data. The baseline is × 1.
       </Text>
     </Card>
   );

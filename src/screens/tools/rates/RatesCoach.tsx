@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Badge } from '../../../components/Badge';
 import { FigureCard } from '../../../components/figures/FigureCard';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
@@ -16,7 +17,9 @@ import {
   RATE_FACTOR_IDS,
 } from '../../../helpers/coaches/rates/rateFactors';
 import {
+  calculateFactorMultipliers,
   calculateMultipliers,
+  formatMultiplier,
   roundMultiplier,
 } from '../../../helpers/coaches/rates/rateMultipliers';
 import { createRatesSetup, readRatesSetup } from '../../../helpers/coaches/rates/ratesSetup';
@@ -41,6 +44,7 @@ export function RatesCoach({ setup }: { setup?: CoachSetup }): ReactElement {
   );
   const [lastChange, setLastChange] = useState<RateChange>();
   const multipliers = calculateMultipliers(conditions);
+  const catalystRate = calculateFactorMultipliers('catalyst', conditions.catalyst).rate;
   const isBaseline = RATE_FACTOR_IDS.every(
     factor => conditions[factor] === BASELINE_CONDITIONS[factor],
   );
@@ -96,6 +100,7 @@ export function RatesCoach({ setup }: { setup?: CoachSetup }): ReactElement {
               ))}
               <SwitchRow
                 title="Catalyst"
+                badge={<Badge label={`rate ${formatMultiplier(catalystRate)}`} />}
                 isOn={conditions.catalyst === 1}
                 onChange={isOn => setLevel('catalyst', Number(isOn))}
               />

@@ -141,3 +141,20 @@ describe('burette readings', () => {
     expect(readTable([[20, 0]]).runs[0].final.error).toContain('must be larger');
   });
 });
+
+it('reads an Mᵣ typed in g/mol', () => {
+  expect(readFirstField('gasVolumeFromMass', { relativeFormulaMass: '44g/mol' }).value).toBe(44);
+});
+
+describe.each(['gasVolumeFromMass', 'massFromGasVolume'])('the formula of %s', route => {
+  it.each(['NaCl', 'H2O', 'CO2(s)'])('warns about %s without blocking it', relativeFormulaMass => {
+    expect(readFirstField(route, { relativeFormulaMass })).toMatchObject({
+      value: expect.any(Number),
+      warning: expect.stringContaining('only works for gases'),
+    });
+  });
+
+  it.each(['CO2', 'He', 'H2O(g)', '58.5'])('has no warning for %s', relativeFormulaMass => {
+    expect(readFirstField(route, { relativeFormulaMass }).warning).toBeUndefined();
+  });
+});

@@ -282,3 +282,11 @@ describe('marking', () => {
     expect(describeMistake(mistake)).toContain(expected);
   });
 });
+
+it('also gives a mole ratio in its lowest terms', () => {
+  const { steps } = solveRoute('limitingReactant', LIMITING, MAGNESIUM);
+
+  expect(steps.map(step => step.explanation)).toContainEqual(
+    expect.stringMatching(/a ratio of 2\s:\s2, or 1\s:\s1\./),
+  );
+});
