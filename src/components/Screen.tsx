@@ -1,16 +1,28 @@
 import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+import { FieldFocusContext } from './FieldFocusContext';
 import { useLayout } from './useLayout';
 import { useRevealFocusedField } from './useRevealFocusedField';
+
+/** Below this window height, the header, the footer and the keyboard leave no room for a field. */
+const MIN_ROOMY_HEIGHT = 500;
 
 type Props = {
   children: ReactNode;
   header?: ReactNode;
   /** Pinned below the content and above the keyboard. It holds the screen's primary action. */
   footer?: ReactNode;
+  /** Extra keys for the focused field, pinned above `footer`. */
+  keys?: ReactNode;
   /** Pinned below the content from edge to edge. It pads itself for the bottom inset. */
   panel?: ReactNode;
   /** The child is a virtualised list, which scrolls itself and takes `useLayout().columnStyle`. */
@@ -28,6 +40,7 @@ export function Screen({
   children,
   header,
   footer,
+  keys,
   panel,
   hasList,
   hasTwoPanes,
@@ -41,7 +54,12 @@ export function Screen({
   const ownScrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const activeScrollRef = scrollRef ?? ownScrollRef;
-  useRevealFocusedField(activeScrollRef, contentRef);
+  const { isTyping, registerFocus, scrollProps } = useRevealFocusedField(
+    activeScrollRef,
+    contentRef,
+  );
+  const { height } = useWindowDimensions();
+  const isCramped = isTyping && Boolean(footer) && height < MIN_ROOMY_HEIGHT;
   const shownScrollKey = useRef(scrollKey);
   useEffect(() => {
     if (scrollKey !== shownScrollKey.current) {
@@ -54,7 +72,7 @@ export function Screen({
     <KeyboardAvoidingView
       behavior="padding"
       // The keyboard covers the bottom inset, so the content needs that much less padding.
-      keyboardVerticalOffset={-insets.bottom}
+      keyboardVerticalOffset={isTab ? 0 : -insets.bottom}
       style={[styles.fill, { backgroundColor: colours.background }]}
     >
       <View
@@ -63,11 +81,12 @@ export function Screen({
           { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
         ]}
       >
-        {header && <View style={columnStyle}>{header}</View>}
+        {header && <View style={[columnStyle, isCramped && styles.hidden]}>{header}</View>}
         {hasList ? (
           <View style={styles.fill}>{children}</View>
         ) : (
           <ScrollView
+            {...scrollProps}
             ref={activeScrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.grow}
@@ -77,11 +96,14 @@ export function Screen({
               ref={contentRef}
               style={[columnStyle, styles.content, !header && styles.topMargin]}
             >
-              {children}
+              <FieldFocusContext value={registerFocus}>{children}</FieldFocusContext>
             </View>
           </ScrollView>
         )}
-        {footer && <View style={[columnStyle, styles.footer]}>{footer}</View>}
+        {keys && <View style={[columnStyle, styles.keys]}>{keys}</View>}
+        {footer && (
+          <View style={[columnStyle, styles.footer, isCramped && styles.hidden]}>{footer}</View>
+        )}
       </View>
       {panel || (!isTab && <View style={{ height: insets.bottom }} />)}
     </KeyboardAvoidingView>
@@ -93,5 +115,7 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xxl },
   topMargin: { paddingTop: SPACING.lg },
+  keys: { paddingTop: SPACING.sm },
+  hidden: { display: 'none' },
   footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
 });

@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SCREEN_MARGIN, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+import { FieldFocusContext } from './FieldFocusContext';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Stack } from './Stack';
@@ -72,8 +73,12 @@ export function Sheet({ title, children, onClose }: Props): ReactElement {
             </Stack>
             <IconButton icon="close" label="Close" colour="textMuted" onPress={() => onClose()} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <FieldFocusContext value={undefined}>{children}</FieldFocusContext>
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { PixelRatio, Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { getSpokenText } from '../helpers/text/getSpokenText';
 import type { ColourName } from '../theme/colours';
 import { useTheme } from '../theme/theme';
@@ -14,24 +14,43 @@ export type AppTextProps = TextProps & {
   preset?: TextPresetName;
   colour?: ColourName;
   align?: 'center' | 'right';
+  ref?: Ref<NativeText>;
 };
+
+/** Android caps the font size but not the line height, so text at its cap is scaled here instead. */
+function capFontScale(props: TextProps, maxScale: number): TextProps {
+  if (
+    Platform.OS !== 'android' ||
+    props.allowFontScaling === false ||
+    PixelRatio.getFontScale() <= maxScale
+  ) {
+    return { ...props, maxFontSizeMultiplier: maxScale };
+  }
+  const { fontSize, lineHeight } = StyleSheet.flatten(props.style);
+  const sizes = {
+    fontSize: fontSize && fontSize * maxScale,
+    lineHeight: lineHeight && lineHeight * maxScale,
+  };
+  return { ...props, allowFontScaling: false, style: [props.style, sizes] };
+}
 
 export function Text({
   preset = 'body',
   colour = 'text',
   align,
   style,
+  maxFontSizeMultiplier,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colours, textPresets } = useTheme();
+  const presetMaxScale = TITLE_PRESETS.includes(preset) ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE;
+  const textStyle = [textPresets[preset], { color: colours[colour], textAlign: align }, style];
   return (
     <NativeText
-      maxFontSizeMultiplier={TITLE_PRESETS.includes(preset) ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       aria-label={
         typeof textProps.children === 'string' ? getSpokenText(textProps.children) : undefined
       }
-      {...textProps}
-      style={[textPresets[preset], { color: colours[colour], textAlign: align }, style]}
+      {...capFontScale({ ...textProps, style: textStyle }, maxFontSizeMultiplier ?? presetMaxScale)}
     />
   );
 }

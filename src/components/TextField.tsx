@@ -1,5 +1,11 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { getSpokenText } from '../helpers/text/getSpokenText';
 import type { ColourName } from '../theme/colours';
 import { CONTROL_HEIGHT, RADII, SPACING } from '../theme/metrics';
@@ -8,6 +14,11 @@ import type { TextPresetName } from '../theme/typography';
 import { FieldMessage } from './FieldMessage';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useFieldFocus } from './useFieldFocus';
+
+const MIN_MULTILINE_HEIGHT = 200;
+/** A multiline field scrolls beyond this share of the window, so that it fits above the keyboard. */
+const MAX_MULTILINE_HEIGHT_RATIO = 0.35;
 
 export type TextFieldProps = Omit<TextInputProps, 'style'> & {
   label: string;
@@ -37,6 +48,9 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colours, textPresets, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  useFieldFocus(isFocused);
+  const maxHeight = useWindowDimensions().height * MAX_MULTILINE_HEIGHT_RATIO;
+  const minHeight = Math.min(MIN_MULTILINE_HEIGHT, maxHeight);
   const tone = requestedTone ?? (message ? 'error' : undefined);
   const borderColour: ColourName = tone ?? (isFocused ? 'primary' : 'inputBorder');
   // A line height shifts the text of a single-line input off centre on iOS.
@@ -75,9 +89,10 @@ export function TextField({
           }}
           style={[
             styles.input,
+            !leading && styles.overPadding,
             font,
             { color: colours.text },
-            inputProps.multiline && [styles.multiline, { lineHeight }],
+            inputProps.multiline && [styles.multiline, { lineHeight, minHeight, maxHeight }],
           ]}
         />
         {trailing}
@@ -103,8 +118,9 @@ const styles = StyleSheet.create({
   },
   activeBox: { paddingVertical: 0, paddingLeft: 14, paddingRight: 4, borderWidth: 2 },
   input: { flex: 1, minWidth: 0, minHeight: CONTROL_HEIGHT - 4, padding: 0 },
+  // Covers the box's left padding, so that a tap there focuses the input.
+  overPadding: { marginLeft: -14, paddingLeft: 14 },
   multiline: {
-    minHeight: 200,
     paddingVertical: SPACING.md,
     paddingRight: SPACING.sm,
     textAlignVertical: 'top',

@@ -6,7 +6,10 @@ import { getSpokenText } from '../helpers/text/getSpokenText';
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(getSpokenText(message) ?? message);
+      // Queued, so that it neither interrupts nor is interrupted by a change of focus.
+      AccessibilityInfo.announceForAccessibilityWithOptions(getSpokenText(message) ?? message, {
+        queue: true,
+      });
     }
   }, [message]);
 }

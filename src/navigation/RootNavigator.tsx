@@ -32,6 +32,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+/** iOS 26 goes back on a swipe from anywhere, which a drag on these screens would trigger. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 const RESUMED_QUIZ_STATE = {
   routes: [{ name: 'Tabs' }, { name: 'Player', params: { slot: 'quiz' } }],
 };
@@ -73,11 +76,11 @@ export function RootNavigator({ resumesQuiz }: { resumesQuiz: boolean }): ReactE
         <Stack.Screen name="ClassCode" component={ClassCodeScreen} />
         <Stack.Screen name="EnterClassCode" component={EnterClassCodeScreen} />
         <Stack.Screen name="MyCourse" component={MyCourseScreen} />
-        <Stack.Screen name="Player" component={PlayerScreen} />
+        <Stack.Screen name="Player" component={PlayerScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="SingleQuestion" component={SingleQuestionScreen} />
         <Stack.Screen name="Result" component={ResultScreen} />
         <Stack.Screen name="AnswerReview" component={AnswerReviewScreen} />
-        <Stack.Screen name="Coach" component={CoachScreen} />
+        <Stack.Screen name="Coach" component={CoachScreen} options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="PeriodicTable" component={PeriodicTableScreen} />
         <Stack.Screen name="Progress" component={ProgressScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { MAX_COLUMN_WIDTH, RADII, SPACING } from '../theme/metrics';
@@ -16,6 +16,11 @@ const TAB_ICONS: Record<keyof TabRoutes, { selected: IconName; unselected: IconN
   Tools: { selected: 'flask', unselected: 'flask-outline' },
 };
 
+// `tab` and `tablist` map to no iOS trait. VoiceOver reads buttons in a `tabbar` as tabs.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+const TAB_LIST_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colours } = useTheme();
   return (
@@ -29,14 +34,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     >
       <StorageNotice />
       <View style={[styles.border, { backgroundColor: colours.border }]} />
-      <View role="tablist" style={styles.tabs}>
+      <View {...TAB_LIST_PROPS} style={styles.tabs}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
           const icons = TAB_ICONS[route.name as keyof TabRoutes];
           return (
             <Pressable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(route.name)}
               style={styles.tab}

@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { answerQuestions } from '../../dev/samples/playAttempt';
 import { startQuiz } from '../../src/store/startThunks';
 import { getShownQuestion } from '../support/playQuestions';
-import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { advanceTime, getTab, pressControl, renderApp } from '../support/renderApp';
 
 function startUnfinishedQuiz(store) {
   store.dispatch(startQuiz({ kind: 'topic', topicId: 'energy' }, { topicId: 'energy' }, 5));
@@ -34,7 +34,7 @@ describe.each([
 
     await pressReminder(app);
 
-    expect(screen.getByRole('tab', { name: 'Challenge' })).toBeSelected();
+    expect(getTab('Challenge')).toBeSelected();
   });
 
   it('leaves a quiz in progress to be resumed at the same question', async () => {
@@ -42,7 +42,7 @@ describe.each([
     const question = getShownQuestion();
 
     await pressReminder(app);
-    expect(screen.getByRole('tab', { name: 'Challenge' })).toBeSelected();
+    expect(getTab('Challenge')).toBeSelected();
     await pressControl('Finish your quiz');
 
     expect(getShownQuestion()).toEqual(question);

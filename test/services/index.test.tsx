@@ -26,6 +26,6 @@ it('starts the app on the device services and hides the splash screen', async ()
   render(<Root />);
 
   expect(appName).toBe('Limewater');
-  expect(await screen.findByRole('tab', { name: /Study/ })).toBeOnTheScreen();
+  expect(await screen.findByText('Study')).toBeOnTheScreen();
   expect(nativeModules.RNBootSplash.hide).toHaveBeenCalled();
 });

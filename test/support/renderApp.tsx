@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createSampleRows } from '../../dev/samples/createSampleRows';
@@ -12,9 +12,16 @@ export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** A tab is a button on iOS, where only its `selected` state tells it from other buttons. */
+export function getTab(name) {
+  return screen
+    .getAllByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name })
+    .find(control => control.props.accessibilityState.selected !== undefined);
+}
+
 /** Presses a control by role and accessible name, then lets the next screen settle. */
 export async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(role === 'tab' ? getTab(name) : screen.getByRole(role, { name }));
   await advanceTime(300);
 }
 

@@ -33,37 +33,40 @@ export function CalendarCell({ date, isToday, isCompleted }: CalendarDay): React
       >
         {isToday && !isNarrow ? 'Today' : format(time, isNarrow ? 'EEEEEE' : 'EEE')}
       </Text>
-      <View
-        style={[
-          styles.circle,
-          { backgroundColor: isCompleted ? completedColour : colours.surfaceMuted },
-          isToday && !isCompleted && [styles.pending, { borderColor: colours.primary }],
-        ]}
-      >
-        {isCompleted ? (
-          <Icon
-            name={isToday && !isPresenting ? 'fire' : 'check-bold'}
-            colour={isToday ? 'onAccent' : 'onPrimary'}
-            size={18}
-          />
-        ) : (
-          <Text
-            preset="captionLabel"
-            colour={isToday ? 'text' : 'textMuted'}
-            allowFontScaling={false}
-          >
-            {time.getDate()}
-          </Text>
-        )}
+      <View style={styles.circleBounds}>
+        <View
+          style={[
+            styles.circle,
+            { backgroundColor: isCompleted ? completedColour : colours.surfaceMuted },
+            isToday && !isCompleted && [styles.pending, { borderColor: colours.primary }],
+          ]}
+        >
+          {isCompleted ? (
+            <Icon
+              name={isToday && !isPresenting ? 'fire' : 'check-bold'}
+              colour={isToday ? 'onAccent' : 'onPrimary'}
+              size={18}
+            />
+          ) : (
+            <Text
+              preset="captionLabel"
+              colour={isToday ? 'text' : 'textMuted'}
+              allowFontScaling={false}
+            >
+              {time.getDate()}
+            </Text>
+          )}
+        </View>
       </View>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
+  // Yoga applies `aspectRatio` before `maxWidth`, so they cannot share a view.
+  circleBounds: { width: '80%', maxWidth: 44 },
   circle: {
-    width: '80%',
-    maxWidth: 44,
+    width: '100%',
     aspectRatio: 1,
     borderRadius: RADII.pill,
     alignItems: 'center',

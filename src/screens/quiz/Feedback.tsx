@@ -20,6 +20,7 @@ import { useAppNavigation } from '../../providers/useAppNavigation';
 import { SPACING } from '../../theme/metrics';
 import type { MarkedAnswer } from '../../types/attempts';
 import type { MultipleChoiceQuestion, OrderingQuestion, Question } from '../../types/questions';
+import { useScreenReaderFocus } from './useScreenReaderFocus';
 
 function RightAnswer({
   question,
@@ -85,12 +86,13 @@ export function Feedback({ question, answer }: Props): ReactElement {
     ...parseWorking(question.explanation),
     answer: question.type === 'numeric' ? formatCorrectAnswer(question) : undefined,
   };
+  const verdictRef = useScreenReaderFocus(question.id);
   useAnnouncement(`${verdict}. ${getPlainText(mistakeText ?? '')}`);
   return (
     <Stack gap="md">
       <Row>
         <Icon name={answer.correct ? 'check-circle' : 'close-circle'} colour={colour} size={30} />
-        <Text role="heading" aria-level={2} preset="subtitle" colour={colour}>
+        <Text ref={verdictRef} role="heading" aria-level={2} preset="subtitle" colour={colour}>
           {verdict}
         </Text>
       </Row>

@@ -8,6 +8,7 @@ import { Stack } from '../../components/Stack';
 import { useContent } from '../../providers/ContentProvider';
 import { TOPIC_COLOURS } from '../../theme/colours';
 import type { Question, WrittenQuestion } from '../../types/questions';
+import { useScreenReaderFocus } from './useScreenReaderFocus';
 
 export const QuestionPrompt = memo(function QuestionPrompt({
   question,
@@ -15,6 +16,7 @@ export const QuestionPrompt = memo(function QuestionPrompt({
   question: Question | WrittenQuestion;
 }): ReactElement {
   const { getTopic, getDrawing } = useContent();
+  const stemRef = useScreenReaderFocus(question.id);
   return (
     <Stack gap="md">
       <Row wraps gap="xs">
@@ -25,8 +27,8 @@ export const QuestionPrompt = memo(function QuestionPrompt({
         {question.stem
           .split('\n')
           .filter(Boolean)
-          .map(paragraph => (
-            <RichText key={paragraph} preset="stem">
+          .map((paragraph, index) => (
+            <RichText key={paragraph} ref={index === 0 ? stemRef : undefined} preset="stem">
               {paragraph}
             </RichText>
           ))}

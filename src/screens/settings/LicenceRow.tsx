@@ -12,7 +12,7 @@ export function LicenceRow({ name, licenceId, paragraphs }: Licence): ReactEleme
       <ListRow title={name} subtitle={licenceId} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title="Licence" onClose={() => setIsOpen(false)}>
-          <Stack gap="md" tabIndex={0}>
+          <Stack gap="md">
             <Text preset="label">{name}</Text>
             {paragraphs.map((paragraph, index) => (
               <Text key={index} preset="secondary" colour="textMuted">

@@ -3,7 +3,7 @@ import { playAttempt } from '../../../dev/samples/playAttempt';
 import { SAMPLE_COACH_SESSIONS } from '../../../dev/samples/sampleCoachSessions';
 import { saveCoachSession } from '../../../src/store/savedItemThunks';
 import { startQuiz } from '../../../src/store/startThunks';
-import { pressControl, renderApp } from '../../support/renderApp';
+import { getTab, pressControl, renderApp } from '../../support/renderApp';
 
 const HISTORY_ENTRY = /^Today · 4 of 5 · \+40\sXP$/;
 
@@ -23,7 +23,7 @@ it('leads from an empty history to Practice', async () => {
 
   await pressControl('Take a quiz');
 
-  expect(screen.getByRole('tab', { name: 'Practice' })).toBeSelected();
+  expect(getTab('Practice')).toBeSelected();
 });
 
 it('describes the chart to screen readers', async () => {

@@ -12,7 +12,9 @@ type Keyframes = {
   flash: Track<number>;
 };
 
-function createTrack<Value>(frames: [number, Value][]): Track<Value> {
+function createTrack<Value>(allFrames: [number, Value][]): Track<Value> {
+  // iOS's native driver divides by the first interval's length at time 0, so it must not be empty.
+  const frames = allFrames.filter((_frame, index) => allFrames[index + 1]?.[0] !== 0);
   return {
     inputRange: frames.map(([time]) => time),
     outputRange: frames.map(([, value]) => value),

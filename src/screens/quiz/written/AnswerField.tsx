@@ -32,8 +32,6 @@ export function AnswerField({ question }: { question: WrittenQuestion }): ReactE
       <TextField
         label="Your answer"
         multiline
-        // The field grows and the screen scrolls, so there is only one scroll view.
-        scrollEnabled={false}
         // Autocorrect would rewrite formulae and terms, such as alkene to alkane.
         autoCorrect={false}
         placeholder={QUESTION_STYLES[question.style].hint}

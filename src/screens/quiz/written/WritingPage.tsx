@@ -6,12 +6,12 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { TwoPanes } from '../../../components/TwoPanes';
+import { useIsKeyboardVisible } from '../../../components/useIsKeyboardVisible';
 import { useAppNavigation } from '../../../providers/useAppNavigation';
 import { useTheme } from '../../../theme/theme';
 import type { WrittenQuestion } from '../../../types/questions';
 import { QuestionPrompt } from '../QuestionPrompt';
 import { AnswerField } from './AnswerField';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useWrittenAnswer } from './useWrittenAnswer';
 
 export function WritingPage({ question }: { question: WrittenQuestion }): ReactElement {

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
+import { useChangeAnnouncement } from '../../../components/useChangeAnnouncement';
 import { useLayout } from '../../../components/useLayout';
 import { MAX_COEFFICIENT } from '../../../helpers/coaches/balancing/analyseEquation';
 import { getSpokenText } from '../../../helpers/text/getSpokenText';
@@ -29,6 +30,8 @@ export const CoefficientStepper = memo(function CoefficientStepper({
   const { colours } = useTheme();
   const { isNarrow } = useLayout();
   const spokenFormula = getSpokenText(formula) ?? formula;
+  const valueLabel = `${value} in front of ${spokenFormula}`;
+  useChangeAnnouncement(valueLabel);
   const preset = isNarrow ? 'label' : 'equation';
   return (
     <View style={styles.term}>
@@ -54,12 +57,7 @@ export const CoefficientStepper = memo(function CoefficientStepper({
             isDisabled={value === MAX_COEFFICIENT}
             onPress={() => onStep(speciesIndex, 1)}
           />
-          <Text
-            preset="subtitle"
-            colour="primary"
-            aria-label={`${value} in front of ${spokenFormula}`}
-            aria-live="polite"
-          >
+          <Text preset="subtitle" colour="primary" aria-label={valueLabel}>
             {value}
           </Text>
           <IconButton

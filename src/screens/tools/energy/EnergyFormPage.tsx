@@ -72,19 +72,15 @@ export function EnergyFormPage({ editor, onCalculate }: Props): ReactElement {
       {activationField}
     </StepSection>
   );
-  const footer = (
-    <>
-      {activeName && (
-        <NumberKeys
-          text={form.texts[activeName] ?? ''}
-          onTextChange={text => editor.setText(activeName, text)}
-        />
-      )}
-      <Button label="Calculate" isDisabled={!editor.solution} onPress={onCalculate} />
-    </>
+  const keys = activeName && (
+    <NumberKeys
+      text={form.texts[activeName] ?? ''}
+      onTextChange={text => editor.setText(activeName, text)}
+    />
   );
+  const footer = <Button label="Calculate" isDisabled={!editor.solution} onPress={onCalculate} />;
   return (
-    <Screen hasTwoPanes header={<CoachHeader coach="energy" />} footer={footer}>
+    <Screen hasTwoPanes header={<CoachHeader coach="energy" />} keys={keys} footer={footer}>
       <TwoPanes first={routeStep} second={hasBonds ? unknownStep : levelsStep} />
       {hasBonds && (
         <StepSection stepNumber={3} title="What do you know?">

@@ -10,6 +10,7 @@ import { solveQuantitySetup } from '../../../helpers/coaches/quantity/solveQuant
 import type { CoachSetup } from '../../../types/coachSetup';
 import type { QuantityCoachId, QuantityPhase } from '../../../types/quantityCoach';
 import { CoachHeader } from '../CoachHeader';
+import { ActiveFieldKeys } from './ActiveFieldKeys';
 import { QuantityFooter } from './QuantityFooter';
 import { SetupSteps } from './SetupSteps';
 import { OWN_ANSWER_FIELD, useOwnAnswer } from './useOwnAnswer';
@@ -54,6 +55,11 @@ export function QuantityCoach({ coach, setup }: Props): ReactElement {
       hasTwoPanes
       scrollRef={scrollRef}
       header={<CoachHeader coach={coach} />}
+      keys={
+        editor.activeFieldName && (
+          <ActiveFieldKeys phase={phase} form={form} editor={editor} ownAnswer={ownAnswer} />
+        )
+      }
       footer={
         <QuantityFooter
           phase={phase}

@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
-import { NumberKeys } from '../../../components/NumberKeys';
 import { Row } from '../../../components/Row';
 import { createSavedSetup } from '../../../helpers/coaches/quantity/createSavedSetup';
-import { FIELDS } from '../../../helpers/coaches/quantity/fields';
-import { listFieldStates } from '../../../helpers/coaches/quantity/readQuantityForm';
 import type { QuantityForm, QuantityPhase, QuantitySolution } from '../../../types/quantityCoach';
 import { SaveWorkingButton } from '../SaveWorkingButton';
 import { StartAgainButton } from './StartAgainButton';
-import { OWN_ANSWER_FIELD, type OwnAnswer } from './useOwnAnswer';
+import type { OwnAnswer } from './useOwnAnswer';
 import type { QuantityEditor } from './useQuantityEditor';
 
 type Props = {
@@ -22,22 +19,7 @@ type Props = {
   onStartAgain(): void;
 };
 
-function ActiveFieldKeys({ phase, form, editor, ownAnswer }: Props): ReactElement | null {
-  if (phase === 'trying' && editor.activeFieldName === OWN_ANSWER_FIELD) {
-    return (
-      <NumberKeys
-        text={ownAnswer.draft.text}
-        onTextChange={text => ownAnswer.changeDraft({ text })}
-      />
-    );
-  }
-  const state = listFieldStates(form).find(({ field }) => field.name === editor.activeFieldName);
-  return state && state.field !== FIELDS.relativeFormulaMass ? (
-    <NumberKeys text={state.text} onTextChange={text => editor.changeField(state, { text })} />
-  ) : null;
-}
-
-function PhaseButtons({
+export function QuantityFooter({
   phase,
   form,
   solution,
@@ -103,15 +85,5 @@ function PhaseButtons({
         defaultLabel={solution.title}
       />
     </Row>
-  );
-}
-
-/** Pinned above the keyboard, so the number keys are always in reach. */
-export function QuantityFooter(props: Props): ReactElement {
-  return (
-    <>
-      <ActiveFieldKeys {...props} />
-      <PhaseButtons {...props} />
-    </>
   );
 }

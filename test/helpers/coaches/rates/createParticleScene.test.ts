@@ -83,4 +83,5 @@ it('gives Animated input ranges that never decrease', () => {
     .map(({ inputRange }) => inputRange);
 
   expect(ranges.filter(range => range.some((time, index) => time < range[index - 1]))).toEqual([]);
+  expect(ranges.filter(([first, second]) => first === second)).toEqual([]);
 });

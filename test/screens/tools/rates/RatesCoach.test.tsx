@@ -52,3 +52,11 @@ it('reopens a saved working with its conditions', async () => {
 
   expect(getSlider('Surface area')).toHaveAccessibilityValue({ text: 'Granules' });
 });
+
+test('the buttons beside a slider step it by one level', async () => {
+  await openCoach();
+  await pressControl('Increase temperature');
+  await pressControl('Increase temperature');
+  await pressControl('Decrease temperature');
+  expect(getSlider('Temperature')).toHaveAccessibilityValue({ text: /30\s°C/ });
+});
