@@ -36,6 +36,7 @@ module.exports = {
       transformIgnorePatterns,
     },
     createPlatformProject('ios'),
-    createPlatformProject('android'),
+    // Both platforms share one layout engine, so the layout test runs once.
+    { ...createPlatformProject('android'), testPathIgnorePatterns: ['<rootDir>/test/native/'] },
   ],
 };

@@ -1,0 +1,44 @@
+// Reads captured scenes from stdin and prints their layout errors, both as JSON. It is a separate
+// process because yoga-layout uses top-level await, which Jest cannot load.
+import { stdin, stdout } from 'node:process';
+import { json } from 'node:stream/consumers';
+import { Errata } from 'yoga-layout';
+import { calculateLayout } from './calculateLayout.mjs';
+
+const TOLERANCE = 2;
+const MAX_CONTROL_HEIGHT = 400;
+/** One fault resizes all of a node's ancestors, so only the innermost errors are reported. */
+const MAX_ERROR_COUNT = 3;
+
+function describeError({ node, width, height }, expected) {
+  if (Math.max(Math.abs(width - expected.width), Math.abs(height - expected.height)) > TOLERANCE) {
+    return `expected ${expected.width} × ${expected.height}`;
+  }
+  if (node.style.aspectRatio && Math.abs(width / node.style.aspectRatio - height) > TOLERANCE) {
+    return `expected aspectRatio ${node.style.aspectRatio}`;
+  }
+  if (node.isControl && (width < 1 || height < 1 || height > MAX_CONTROL_HEIGHT)) {
+    return `expected a non-empty control of height at most ${MAX_CONTROL_HEIGHT}`;
+  }
+  return undefined;
+}
+
+function listErrors({ name, window, tree }) {
+  const prefix = `${name} at ${window.width} × ${window.height}`;
+  const boxes = calculateLayout(tree, window, Errata.All);
+  const expectedBoxes = calculateLayout(tree, window, Errata.None);
+  if (!boxes.some(({ node }) => node.isControl)) {
+    return [`${prefix}: expected at least one control`];
+  }
+  return boxes
+    .flatMap((box, index) => {
+      const error = describeError(box, expectedBoxes[index]);
+      const { node, width, height } = box;
+      return error
+        ? [`${prefix}: ${node.type} "${node.text}" is ${width} × ${height}, ${error}`]
+        : [];
+    })
+    .slice(-MAX_ERROR_COUNT);
+}
+
+stdout.write(JSON.stringify((await json(stdin)).flatMap(listErrors)));
