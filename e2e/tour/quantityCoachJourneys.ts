@@ -12,7 +12,11 @@ export const QUANTITY_COACH_JOURNEYS: Journey[] = [
   {
     scenes: {
       'moles-empty': [pressButton('Moles coach')],
-      'moles-invalid': [typeText('Mass, m', '-3'), typeText(/or formula/, 'co2')],
+      'moles-invalid': [
+        typeText('Mass, m', '-3'),
+        typeText(/or formula/, 'co2'),
+        waitForText(/^Use /),
+      ],
       'moles-unlikely': [
         typeText('Mass, m', '44000'),
         typeText(/or formula/, 'CO2'),

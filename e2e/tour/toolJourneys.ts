@@ -9,6 +9,7 @@ import {
   pressRadio,
   pressSwitch,
   typeText,
+  waitForText,
 } from './steps';
 
 export const TOOL_JOURNEYS: Journey[] = [
