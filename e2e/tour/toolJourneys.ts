@@ -17,7 +17,11 @@ export const TOOL_JOURNEYS: Journey[] = [
     scenes: {
       'balancing-empty': [pressButton(/^Balancing/)],
       'balancing-picker-sheet': [pressButton('Formula picker'), pressCheckbox(/^H 2$/)],
-      'balancing-invalid': [closeSheet(), typeText('Type an equation', 'h2 + O2 -> H2O')],
+      'balancing-invalid': [
+        closeSheet(),
+        typeText('Type an equation', 'h2 + O2 -> H2O'),
+        waitForText(/^Use /),
+      ],
       'balancing-unbalanced': [
         typeText('Type an equation', 'H2 + O2 -> H2O'),
         pressButton('Start balancing'),
