@@ -10,7 +10,7 @@ import { useTheme } from '../../theme/theme';
 import type { AnswerDraft, MarkedAnswer } from '../../types/attempts';
 import { AnswerInput } from './AnswerInput';
 import type { AnswerInputProps } from './answerInputProps';
-import { DoubleTapGuard } from './DoubleTapGuard';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { Feedback } from './Feedback';
 import { FeedbackCard } from './FeedbackCard';
 import { FeedbackPanel } from './FeedbackPanel';

@@ -10,7 +10,7 @@ import { selectAttempt, selectCourseLevel } from '../../store/selectors';
 import { listRetryQuestionIds, startRetry } from '../../store/startThunks';
 import { useTheme } from '../../theme/theme';
 import type { ScreenProps } from '../../types/routes';
-import { DoubleTapGuard } from './DoubleTapGuard';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { MissingAttempt } from './MissingAttempt';
 import { QuizSummary } from './QuizSummary';
 import { ResultActions } from './ResultActions';

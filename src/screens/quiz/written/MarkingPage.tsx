@@ -9,7 +9,7 @@ import { Text } from '../../../components/Text';
 import { useAppNavigation } from '../../../providers/useAppNavigation';
 import { EMPTY_WRITTEN_ANSWER } from '../../../store/writtenAnswersSlice';
 import type { WrittenQuestion } from '../../../types/questions';
-import { DoubleTapGuard } from '../DoubleTapGuard';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { QuestionPrompt } from '../QuestionPrompt';
 import { AnswerComparison } from './AnswerComparison';
 import { MarkCard } from './MarkCard';

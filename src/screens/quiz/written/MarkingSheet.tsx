@@ -15,7 +15,7 @@ import {
   type MarkLevel,
 } from '../../../helpers/written/markLevels';
 import type { WrittenQuestion } from '../../../types/questions';
-import { DoubleTapGuard } from '../DoubleTapGuard';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 
 type StepProps = { stepNumber: number; prompt: string; children: ReactNode; onBack?: () => void };
 
