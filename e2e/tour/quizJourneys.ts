@@ -63,6 +63,12 @@ export const QUIZ_JOURNEYS: Journey[] = [
     parameters: { learner: 'teacher' },
     scenes: {
       'question-numeric-presentation': [openQuestion(QUESTION_KINDS.numeric), checkAnswer(false)],
+      'question-choice-presentation': [
+        goBack(),
+        goBack(),
+        openQuestion(QUESTION_KINDS.choice),
+        checkAnswer(false),
+      ],
     },
   },
 ];

@@ -5,6 +5,7 @@ import { useTheme } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useLayout } from './useLayout';
 
 const ICONS: Record<'radio' | 'checkbox', Record<'on' | 'off', IconName>> = {
   radio: { on: 'radiobox-marked', off: 'radiobox-blank' },
@@ -15,6 +16,7 @@ type Props = {
   role: 'radio' | 'checkbox';
   title: string;
   subtitle?: string;
+  /** A decoration, which is omitted when the text is oversized. */
   leading?: ReactNode;
   isChecked: boolean;
   onPress(): void;
@@ -30,6 +32,7 @@ export function ChoiceRow({
   onPress,
 }: Props): ReactElement {
   const { colours } = useTheme();
+  const { isTextOversized } = useLayout();
   return (
     <Pressable
       role={role}
@@ -37,7 +40,7 @@ export function ChoiceRow({
       onPress={() => onPress()}
       style={({ pressed }) => [styles.row, pressed && { backgroundColor: colours.surfaceMuted }]}
     >
-      {leading}
+      {!isTextOversized && leading}
       <Stack fills>
         <Text preset="label">{title}</Text>
         {subtitle && (

@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-const DOUBLE_TAP_WINDOW_MS = 250;
+export const DOUBLE_TAP_WINDOW_MS = 250;
 
-/** Ignores taps just after it mounts, so a double tap on Check does not also dismiss the feedback. */
+/** Ignores taps just after it mounts, so a double tap on the control that it replaces does not press it. */
 export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElement {
   const [isBlocking, setIsBlocking] = useState(true);
   useEffect(() => {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
-import { Text } from './Text';
+import { MAX_TITLE_FONT_SCALE, Text } from './Text';
 
 type Props = {
   title?: string;
@@ -18,7 +18,12 @@ export function Header({ title, action, onBack }: Props): ReactElement {
       <IconButton icon="chevron-left" label="Back" size={30} onPress={() => onBack()} />
       <View style={styles.title}>
         {title && (
-          <Text preset="label" role="heading" align="center" numberOfLines={1}>
+          <Text
+            preset="label"
+            role="heading"
+            align="center"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {title}
           </Text>
         )}

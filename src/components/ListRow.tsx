@@ -4,12 +4,14 @@ import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useLayout } from './useLayout';
 
 type Props = {
   title: string;
   subtitle?: string;
   /** Shown below the subtitle, such as badges. */
   detail?: ReactNode;
+  /** A decoration, which is omitted when the text is oversized. */
   leading?: ReactNode;
   /** Replaces the chevron. It lies outside the row's touch target, so it can be a control. */
   trailing?: ReactNode;
@@ -25,6 +27,7 @@ export function ListRow({
   onPress,
 }: Props): ReactElement {
   const { colours } = useTheme();
+  const { isTextOversized } = useLayout();
   const mainTarget = (
     <Pressable
       role="button"
@@ -35,7 +38,7 @@ export function ListRow({
         pressed && { backgroundColor: colours.surfaceMuted },
       ]}
     >
-      {leading}
+      {!isTextOversized && leading}
       <View style={styles.texts}>
         <Text preset="label">{title}</Text>
         {subtitle && (
@@ -45,7 +48,9 @@ export function ListRow({
         )}
         {detail}
       </View>
-      {trailing === undefined && <Icon name="chevron-right" colour="textMuted" />}
+      {trailing === undefined && !isTextOversized && (
+        <Icon name="chevron-right" colour="textMuted" />
+      )}
     </Pressable>
   );
   return trailing === undefined ? (

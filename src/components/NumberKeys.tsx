@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { applyNumberKey, type NumberKey } from '../helpers/numbers/applyNumberKey';
+import { ActiveNumberFieldContext } from './ActiveNumberFieldContext';
 import { KeyRow, type KeyDefinition } from './KeyRow';
 
 const KEYS: KeyDefinition<NumberKey>[] = [
@@ -10,6 +11,19 @@ const KEYS: KeyDefinition<NumberKey>[] = [
 
 type Props = { text: string; onTextChange(text: string): void };
 
+/** Edits `text` at the cursor of the `NumberField` that holds it. */
 export function NumberKeys({ text, onTextChange }: Props): ReactElement {
-  return <KeyRow keys={KEYS} onKeyPress={key => onTextChange(applyNumberKey(text, key))} />;
+  const activeFieldRef = useContext(ActiveNumberFieldContext);
+
+  function pressKey(key: NumberKey): void {
+    const field = activeFieldRef?.current;
+    const selection = field?.getSelection(text);
+    const edit = applyNumberKey(text, key, selection);
+    onTextChange(edit.text);
+    if (selection) {
+      field?.moveCursor(edit.cursorIndex);
+    }
+  }
+
+  return <KeyRow keys={KEYS} onKeyPress={pressKey} />;
 }

@@ -1,15 +1,18 @@
 import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
+  type ScrollView,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+import { ActiveNumberFieldContext, type ActiveNumberField } from './ActiveNumberFieldContext';
 import { FieldFocusContext } from './FieldFocusContext';
+import { HintedScrollView } from './HintedScrollView';
+import { RevealViewContext } from './ScrollIntoView';
 import { useLayout } from './useLayout';
 import { useRevealFocusedField } from './useRevealFocusedField';
 
@@ -53,8 +56,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const ownScrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const activeNumberFieldRef = useRef<ActiveNumberField>(undefined);
   const activeScrollRef = scrollRef ?? ownScrollRef;
-  const { isTyping, registerFocus, scrollProps } = useRevealFocusedField(
+  const { isTyping, registerFocus, revealView, scrollProps } = useRevealFocusedField(
     activeScrollRef,
     contentRef,
   );
@@ -81,29 +85,34 @@ export function Screen({
           { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
         ]}
       >
-        {header && <View style={[columnStyle, isCramped && styles.hidden]}>{header}</View>}
-        {hasList ? (
-          <View style={styles.fill}>{children}</View>
-        ) : (
-          <ScrollView
-            {...scrollProps}
-            ref={activeScrollRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.grow}
-            tabIndex={0}
-          >
-            <View
-              ref={contentRef}
-              style={[columnStyle, styles.content, !header && styles.topMargin]}
+        <ActiveNumberFieldContext value={activeNumberFieldRef}>
+          {header && <View style={[columnStyle, isCramped && styles.hidden]}>{header}</View>}
+          {hasList ? (
+            <View style={styles.fill}>{children}</View>
+          ) : (
+            <HintedScrollView
+              {...scrollProps}
+              ref={activeScrollRef}
+              hintColour={footer || keys ? 'background' : undefined}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.grow}
+              tabIndex={0}
             >
-              <FieldFocusContext value={registerFocus}>{children}</FieldFocusContext>
-            </View>
-          </ScrollView>
-        )}
-        {keys && <View style={[columnStyle, styles.keys]}>{keys}</View>}
-        {footer && (
-          <View style={[columnStyle, styles.footer, isCramped && styles.hidden]}>{footer}</View>
-        )}
+              <View
+                ref={contentRef}
+                style={[columnStyle, styles.content, !header && styles.topMargin]}
+              >
+                <FieldFocusContext value={registerFocus}>
+                  <RevealViewContext value={revealView}>{children}</RevealViewContext>
+                </FieldFocusContext>
+              </View>
+            </HintedScrollView>
+          )}
+          {keys && <View style={[columnStyle, styles.keys]}>{keys}</View>}
+          {footer && (
+            <View style={[columnStyle, styles.footer, isCramped && styles.hidden]}>{footer}</View>
+          )}
+        </ActiveNumberFieldContext>
       </View>
       {panel || (!isTab && <View style={{ height: insets.bottom }} />)}
     </KeyboardAvoidingView>

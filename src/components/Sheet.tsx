@@ -1,20 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-} from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SCREEN_MARGIN, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { FieldFocusContext } from './FieldFocusContext';
+import { HintedScrollView } from './HintedScrollView';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useTouchBlockOnUnmount } from './TouchBlocker';
 import { useAnimatedNumber } from './useAnimatedNumber';
 
 const SLIDE_DISTANCE = 80;
@@ -23,14 +18,17 @@ type Props = {
   /** Set in the display font, so it must not hold a formula. */
   title: string;
   children: ReactNode;
+  /** Identifies the page on show. A new value remounts `children`, scrolled to the top. */
+  scrollKey?: string | number;
   onClose(): void;
 };
 
 /** A modal panel at the bottom of the screen. It is open for as long as it is mounted. */
-export function Sheet({ title, children, onClose }: Props): ReactElement {
+export function Sheet({ title, children, scrollKey, onClose }: Props): ReactElement {
   const { colours } = useTheme();
   const insets = useSafeAreaInsets();
   const translateY = useAnimatedNumber(0, { initialValue: SLIDE_DISTANCE, durationMs: 200 });
+  useTouchBlockOnUnmount();
   return (
     <Modal
       transparent
@@ -73,13 +71,16 @@ export function Sheet({ title, children, onClose }: Props): ReactElement {
             </Stack>
             <IconButton icon="close" label="Close" colour="textMuted" onPress={() => onClose()} />
           </Row>
-          <ScrollView
+          <HintedScrollView
+            key={scrollKey}
+            hintColour="background"
+            hasChevron
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
             <FieldFocusContext value={undefined}>{children}</FieldFocusContext>
-          </ScrollView>
+          </HintedScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>

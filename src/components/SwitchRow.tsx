@@ -5,12 +5,14 @@ import { useTheme } from '../theme/theme';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { useAnimatedNumber } from './useAnimatedNumber';
+import { useLayout } from './useLayout';
 
 const THUMB_TRAVEL = 20;
 
 type Props = {
   title: string;
   subtitle?: string;
+  /** A decoration, which is omitted when the text is oversized. */
   leading?: ReactNode;
   /** Sits before the switch, and is hidden from screen readers. */
   badge?: ReactNode;
@@ -31,6 +33,7 @@ export function SwitchRow({
   onChange,
 }: Props): ReactElement {
   const { colours } = useTheme();
+  const { isTextOversized } = useLayout();
   const translateX = useAnimatedNumber(isOn ? THUMB_TRAVEL : 0, { durationMs: 150 });
   return (
     <Pressable
@@ -39,7 +42,7 @@ export function SwitchRow({
       onPress={() => onChange(!isOn)}
       style={({ pressed }) => [styles.row, isInCard && styles.inCard, pressed && styles.pressed]}
     >
-      {leading}
+      {!isTextOversized && leading}
       <Stack fills>
         <Text preset="label">{title}</Text>
         {subtitle && (

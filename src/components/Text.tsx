@@ -7,7 +7,7 @@ import type { TextPresetName } from '../theme/typography';
 
 export const MAX_FONT_SCALE = 2;
 /** Titles start large, so they scale less and still fit a word on a narrow screen. */
-const MAX_TITLE_FONT_SCALE = 1.4;
+export const MAX_TITLE_FONT_SCALE = 1.4;
 const TITLE_PRESETS: TextPresetName[] = ['display', 'title', 'subtitle', 'result'];
 
 export type AppTextProps = TextProps & {

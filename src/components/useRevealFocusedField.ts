@@ -1,13 +1,16 @@
 import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 import { TextInput, type ScrollView, type ScrollViewProps, type View } from 'react-native';
 import { getRevealOffset } from '../helpers/layout/getRevealOffset';
+import { useTheme } from '../theme/theme';
 import type { RegisterFocus } from './FieldFocusContext';
+import type { RevealView } from './ScrollIntoView';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 type FieldReveal = {
   /** The keyboard is open for a field in the scroll view. */
   isTyping: boolean;
   registerFocus: RegisterFocus;
+  revealView: RevealView;
   scrollProps: ScrollViewProps;
 };
 
@@ -16,6 +19,7 @@ export function useRevealFocusedField(
   scrollRef: RefObject<ScrollView | null>,
   contentRef: RefObject<View | null>,
 ): FieldReveal {
+  const { isMotionReduced } = useTheme();
   // A count, because one field's focus event can precede another's blur event.
   const [focusCount, setFocusCount] = useState(0);
   const isTyping = useIsKeyboardVisible() && focusCount > 0;
@@ -26,22 +30,33 @@ export function useRevealFocusedField(
     return () => setFocusCount(count => count - 1);
   }, []);
 
+  const revealView = useCallback<RevealView>(
+    (view, maxHeight = Infinity) => {
+      if (contentRef.current) {
+        view.measureLayout(contentRef.current, (_left, top, _width, height) =>
+          scrollRef.current?.scrollTo({
+            y: getRevealOffset(viewport.current, { top, height: Math.min(height, maxHeight) }),
+            animated: !isMotionReduced,
+          }),
+        );
+      }
+    },
+    [scrollRef, contentRef, isMotionReduced],
+  );
+
   const revealField = useCallback(() => {
-    if (isTyping && contentRef.current) {
-      TextInput.State.currentlyFocusedInput()?.measureLayout(
-        contentRef.current,
-        (_left, top, _width, height) =>
-          scrollRef.current?.scrollTo({ y: getRevealOffset(viewport.current, { top, height }) }),
-      );
+    const input = isTyping && TextInput.State.currentlyFocusedInput();
+    if (input) {
+      revealView(input);
     }
-  }, [isTyping, scrollRef, contentRef]);
+  }, [isTyping, revealView]);
   useEffect(revealField, [revealField]);
 
   return {
     isTyping,
     registerFocus,
+    revealView,
     scrollProps: {
-      scrollEventThrottle: 16,
       onScroll: ({ nativeEvent }) => {
         viewport.current.offset = nativeEvent.contentOffset.y;
       },

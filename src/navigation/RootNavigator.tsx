@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
+import { TouchBlocker } from '../components/TouchBlocker';
 import { useServices } from '../providers/ServicesProvider';
 import { useAppStore } from '../providers/StoreProvider';
 import { CoachScreen } from '../screens/tools/CoachScreen';
@@ -53,39 +54,41 @@ export function RootNavigator({ resumesQuiz }: { resumesQuiz: boolean }): ReactE
   }, [isDark, colours]);
 
   return (
-    <NavigationContainer
-      theme={navigationTheme}
-      initialState={initialState}
-      onReady={hideSplashScreen}
-    >
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+    <TouchBlocker>
+      <NavigationContainer
+        theme={navigationTheme}
+        initialState={initialState}
+        onReady={hideSplashScreen}
       >
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Topic" component={TopicScreen} />
-        <Stack.Screen name="Note" component={NoteScreen} />
-        <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
-        <Stack.Screen name="Glossary" component={GlossaryScreen} />
-        <Stack.Screen name="ExamSkills" component={ExamSkillsScreen} />
-        <Stack.Screen name="ExamSkill" component={ExamSkillScreen} />
-        <Stack.Screen name="WrittenQuestions" component={WrittenQuestionsScreen} />
-        <Stack.Screen name="WrittenAnswer" component={WrittenAnswerScreen} />
-        <Stack.Screen name="QuizSetup" component={QuizSetupScreen} />
-        <Stack.Screen name="Checklist" component={ChecklistScreen} />
-        <Stack.Screen name="CreateClassCode" component={CreateClassCodeScreen} />
-        <Stack.Screen name="ClassCode" component={ClassCodeScreen} />
-        <Stack.Screen name="EnterClassCode" component={EnterClassCodeScreen} />
-        <Stack.Screen name="MyCourse" component={MyCourseScreen} />
-        <Stack.Screen name="Player" component={PlayerScreen} options={EDGE_SWIPE_OPTIONS} />
-        <Stack.Screen name="SingleQuestion" component={SingleQuestionScreen} />
-        <Stack.Screen name="Result" component={ResultScreen} />
-        <Stack.Screen name="AnswerReview" component={AnswerReviewScreen} />
-        <Stack.Screen name="Coach" component={CoachScreen} options={EDGE_SWIPE_OPTIONS} />
-        <Stack.Screen name="PeriodicTable" component={PeriodicTableScreen} />
-        <Stack.Screen name="Progress" component={ProgressScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
-      </Stack.Navigator>
-    </NavigationContainer>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        >
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Topic" component={TopicScreen} />
+          <Stack.Screen name="Note" component={NoteScreen} />
+          <Stack.Screen name="Bookmarks" component={BookmarksScreen} />
+          <Stack.Screen name="Glossary" component={GlossaryScreen} />
+          <Stack.Screen name="ExamSkills" component={ExamSkillsScreen} />
+          <Stack.Screen name="ExamSkill" component={ExamSkillScreen} />
+          <Stack.Screen name="WrittenQuestions" component={WrittenQuestionsScreen} />
+          <Stack.Screen name="WrittenAnswer" component={WrittenAnswerScreen} />
+          <Stack.Screen name="QuizSetup" component={QuizSetupScreen} />
+          <Stack.Screen name="Checklist" component={ChecklistScreen} />
+          <Stack.Screen name="CreateClassCode" component={CreateClassCodeScreen} />
+          <Stack.Screen name="ClassCode" component={ClassCodeScreen} />
+          <Stack.Screen name="EnterClassCode" component={EnterClassCodeScreen} />
+          <Stack.Screen name="MyCourse" component={MyCourseScreen} />
+          <Stack.Screen name="Player" component={PlayerScreen} options={EDGE_SWIPE_OPTIONS} />
+          <Stack.Screen name="SingleQuestion" component={SingleQuestionScreen} />
+          <Stack.Screen name="Result" component={ResultScreen} />
+          <Stack.Screen name="AnswerReview" component={AnswerReviewScreen} />
+          <Stack.Screen name="Coach" component={CoachScreen} options={EDGE_SWIPE_OPTIONS} />
+          <Stack.Screen name="PeriodicTable" component={PeriodicTableScreen} />
+          <Stack.Screen name="Progress" component={ProgressScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </TouchBlocker>
   );
 }

@@ -17,11 +17,12 @@ function createFinishedAttempt(
   const { source, answers } = attempt;
   const isCompleted = isFullyAnswered(attempt);
   const score = listCorrectQuestionIds(answers).length;
+  // A topic's first score has no earlier best to beat.
   const isNewBest =
     isCompleted &&
     source.kind === 'topic' &&
     calculateScorePct(score, answers.length) >
-      (state.mastery.topics[source.topicId]?.bestScorePct ?? 0);
+      (state.mastery.topics[source.topicId]?.bestScorePct ?? Infinity);
   return {
     ...commonFields,
     status: isCompleted ? 'completed' : 'abandoned',

@@ -28,12 +28,12 @@ test('the section count is announced after a change of course, but not on mount'
   expect(listAnnouncements(/sections/)).toEqual([expect.stringMatching(/^\d+ of \d+ sections$/)]);
 });
 
-test('the verdict takes the focus and its announcement is queued', async () => {
+test('the verdict takes the focus and is not announced as well', async () => {
   await renderApp();
   await pressControl(/^Start/);
   AccessibilityInfo.sendAccessibilityEvent.mockClear();
   await answerQuestion(true);
-  expect(announce).toHaveBeenCalledWith(expect.stringMatching(/^Correct/), { queue: true });
+  expect(listAnnouncements(/^Correct/)).toEqual([]);
   const [[element, eventType]] = AccessibilityInfo.sendAccessibilityEvent.mock.calls;
   expect([element.props.children, eventType]).toEqual(['Correct', 'focus']);
 });

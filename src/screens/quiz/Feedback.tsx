@@ -87,7 +87,8 @@ export function Feedback({ question, answer }: Props): ReactElement {
     answer: question.type === 'numeric' ? formatCorrectAnswer(question) : undefined,
   };
   const verdictRef = useScreenReaderFocus(question.id);
-  useAnnouncement(`${verdict}. ${getPlainText(mistakeText ?? '')}`);
+  // The screen reader speaks the verdict as it takes the focus, so only the mistake is announced.
+  useAnnouncement(mistakeText && getPlainText(mistakeText));
   return (
     <Stack gap="md">
       <Row>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HintedScrollView } from '../../components/HintedScrollView';
 import { useAnimatedNumber } from '../../components/useAnimatedNumber';
 import { useLayout } from '../../components/useLayout';
 import { RADII, SPACING } from '../../theme/metrics';
@@ -16,17 +17,25 @@ export function FeedbackPanel({ isCorrect, footer, children }: Props): ReactElem
   const { columnStyle } = useLayout();
   const insets = useSafeAreaInsets();
   const translateY = useAnimatedNumber(0, { initialValue: SLIDE_DISTANCE, durationMs: 200 });
-  const backgroundColor = isCorrect ? colours.successSurface : colours.errorSurface;
+  const surface = isCorrect ? 'successSurface' : 'errorSurface';
   return (
     <Animated.View
       style={[
         styles.panel,
-        { backgroundColor, paddingBottom: insets.bottom, transform: [{ translateY }] },
+        {
+          backgroundColor: colours[surface],
+          paddingBottom: insets.bottom,
+          transform: [{ translateY }],
+        },
       ]}
     >
-      <ScrollView persistentScrollbar contentContainerStyle={[columnStyle, styles.content]}>
+      <HintedScrollView
+        hintColour={surface}
+        hasChevron
+        contentContainerStyle={[columnStyle, styles.content]}
+      >
         {children}
-      </ScrollView>
+      </HintedScrollView>
       <View style={[columnStyle, styles.footer]}>{footer}</View>
     </Animated.View>
   );

@@ -1,8 +1,11 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, type ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { Screen } from '../../components/Screen';
+import { ScrollIntoView } from '../../components/ScrollIntoView';
 import { TwoPanes } from '../../components/TwoPanes';
+import { useLayout } from '../../components/useLayout';
 import { markAnswer } from '../../helpers/marking/markAnswer';
 import { hasDraftContent, readDraft } from '../../helpers/quiz/readDraft';
 import { useServices } from '../../providers/ServicesProvider';
@@ -10,11 +13,13 @@ import { useTheme } from '../../theme/theme';
 import type { AnswerDraft, MarkedAnswer } from '../../types/attempts';
 import { AnswerInput } from './AnswerInput';
 import type { AnswerInputProps } from './answerInputProps';
-import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { Feedback } from './Feedback';
 import { FeedbackCard } from './FeedbackCard';
 import { FeedbackPanel } from './FeedbackPanel';
 import { QuestionPrompt } from './QuestionPrompt';
+
+/** The top of the feedback card, down to the end of its verdict. */
+const VERDICT_HEIGHT = 64;
 
 type Props = Omit<AnswerInputProps, 'errorMessage'> & {
   header: ReactNode;
@@ -37,11 +42,14 @@ export function QuestionPage({
   const { width, height } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const [errorMessage, setErrorMessage] = useState<string>();
-  const isAnswered = answer !== undefined;
+  const { isWide } = useLayout();
   const hasPanel = height >= width;
+  const isPanelShown = hasPanel && answer !== undefined;
+  // The feedback card goes in the shorter pane, so that the marked answer stays in view.
+  const isCardInFirstPane = isWide && question.type !== 'numeric' && !question.figure;
 
   useEffect(() => {
-    if (!isAnswered && !errorMessage) {
+    if (!isPanelShown && !errorMessage) {
       return undefined;
     }
     // Waits for the feedback or the message to be laid out.
@@ -49,7 +57,7 @@ export function QuestionPage({
       scrollRef.current?.scrollToEnd({ animated: !isMotionReduced }),
     );
     return () => cancelAnimationFrame(frame);
-  }, [isAnswered, errorMessage, isMotionReduced]);
+  }, [isPanelShown, errorMessage, isMotionReduced]);
 
   function changeDraft(newDraft: AnswerDraft): void {
     setErrorMessage(undefined);
@@ -72,6 +80,11 @@ export function QuestionPage({
   }
 
   const guardedActions = <DoubleTapGuard>{nextActions}</DoubleTapGuard>;
+  const feedbackCard = answer && !hasPanel && (
+    <ScrollIntoView maxHeight={VERDICT_HEIGHT}>
+      <FeedbackCard question={question} answer={answer} />
+    </ScrollIntoView>
+  );
   return (
     <Screen
       hasTwoPanes
@@ -95,7 +108,12 @@ export function QuestionPage({
       }
     >
       <TwoPanes
-        first={<QuestionPrompt question={question} />}
+        first={
+          <>
+            <QuestionPrompt question={question} />
+            {isCardInFirstPane && feedbackCard}
+          </>
+        }
         second={
           <>
             <AnswerInput
@@ -104,7 +122,7 @@ export function QuestionPage({
               errorMessage={errorMessage}
               onDraftChange={changeDraft}
             />
-            {answer && !hasPanel && <FeedbackCard question={question} answer={answer} />}
+            {!isCardInFirstPane && feedbackCard}
           </>
         }
       />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { ChallengeDoneCard } from '../../components/ChallengeDoneCard';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { LevelCard } from '../../components/LevelCard';
 import { Screen } from '../../components/Screen';
 import { TwoPanes } from '../../components/TwoPanes';
@@ -10,7 +11,6 @@ import { selectAttempt, selectCourseLevel } from '../../store/selectors';
 import { listRetryQuestionIds, startRetry } from '../../store/startThunks';
 import { useTheme } from '../../theme/theme';
 import type { ScreenProps } from '../../types/routes';
-import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { MissingAttempt } from './MissingAttempt';
 import { QuizSummary } from './QuizSummary';
 import { ResultActions } from './ResultActions';

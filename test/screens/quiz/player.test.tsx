@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Dimensions } from 'react-native';
+import { AccessibilityInfo, BackHandler, Dimensions } from 'react-native';
 import { getPlainText } from '../../../src/helpers/notes/noteMarkup';
 import { startQuestions } from '../../../src/store/startThunks';
 import { content } from '../../support/content';
@@ -51,6 +51,17 @@ describe('multiple choice', () => {
     );
   });
 
+  it('queues an announcement of the mistake, without the verdict', async () => {
+    await renderPlayer(multipleChoice);
+
+    await answerQuestion(false);
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+      getSpokenName(Object.values(multipleChoice.distractorFeedback)[0]),
+      { queue: true },
+    );
+  });
+
   it('links its feedback to the note', async () => {
     await renderPlayer(multipleChoice);
     await answerQuestion(true);
@@ -64,6 +75,19 @@ describe('multiple choice', () => {
 });
 
 describe('a numeric answer', () => {
+  it('takes the decimal point at the cursor, and moves the cursor past it', async () => {
+    await renderPlayer(numeric);
+    const field = screen.getByLabelText('Your answer');
+    fireEvent(field, 'focus');
+    await typeText('Your answer', '125');
+    fireEvent(field, 'selectionChange', { nativeEvent: { selection: { start: 1, end: 1 } } });
+
+    await pressControl('Decimal point');
+
+    expect(field).toHaveDisplayValue('1.25');
+    expect(field).toHaveProp('selection', { start: 2, end: 2 });
+  });
+
   it('costs no mark when it cannot be read', async () => {
     await renderPlayer(numeric);
     await typeText('Your answer', '1.2.3');
@@ -175,6 +199,14 @@ it('keeps the feedback on screen after a double tap on Check', async () => {
   await advanceTime(300);
 
   expect(getShownQuestion().id).toBe(multipleChoice.id);
+});
+
+it('does not call a topic’s first score a new best', async () => {
+  await renderPlayer(multipleChoice);
+
+  await playQuestions([true]);
+
+  expect(screen.getByLabelText('Best score: 100%')).toBeOnTheScreen();
 });
 
 describe('leaving', () => {

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { RichText } from '../../../components/RichText';
@@ -15,14 +16,13 @@ import {
   type MarkLevel,
 } from '../../../helpers/written/markLevels';
 import type { WrittenQuestion } from '../../../types/questions';
-import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 
 type StepProps = { stepNumber: number; prompt: string; children: ReactNode; onBack?: () => void };
 
 function MarkingStep({ stepNumber, prompt, children, onBack }: StepProps): ReactElement {
   useAnnouncement(prompt);
   return (
-    <DoubleTapGuard key={stepNumber}>
+    <DoubleTapGuard>
       <Stack gap="lg">
         <Stack gap="xs">
           <Text preset="secondaryLabel" colour="textMuted">{`Step ${stepNumber} of 3`}</Text>
@@ -96,7 +96,7 @@ export function MarkingSheet({ question, onMark, onClose }: Props): ReactElement
   }
 
   return (
-    <Sheet title="Mark by level" onClose={onClose}>
+    <Sheet title="Mark by level" scrollKey={`${passesTest}/${chosenLevel?.rank}`} onClose={onClose}>
       {renderStep()}
     </Sheet>
   );

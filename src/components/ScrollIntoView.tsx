@@ -1,0 +1,29 @@
+import { createContext, useContext, useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+/** Scrolls the least distance that shows the top of `view`, down to `maxHeight`. */
+export type RevealView = (view: Pick<View, 'measureLayout'>, maxHeight?: number) => void;
+
+export const RevealViewContext = createContext<RevealView | undefined>(undefined);
+
+type Props = { maxHeight: number; children: ReactNode };
+
+/** Has its `Screen` scroll to the top `maxHeight` points of `children`, on their first layout. */
+export function ScrollIntoView({ maxHeight, children }: Props): ReactElement {
+  const revealView = useContext(RevealViewContext);
+  const viewRef = useRef<View>(null);
+  const isRevealed = useRef(false);
+
+  function revealOnce(): void {
+    if (viewRef.current && !isRevealed.current) {
+      isRevealed.current = true;
+      revealView?.(viewRef.current, maxHeight);
+    }
+  }
+
+  return (
+    <View ref={viewRef} onLayout={revealOnce}>
+      {children}
+    </View>
+  );
+}
