@@ -69,11 +69,17 @@ export function NoteScreen({ navigation, route }: ScreenProps<'Note'>): ReactEle
           onPrevious={createOpener(siblings[index - 1])}
           onNext={createOpener(siblings[index + 1])}
         >
-          <Button
-            fills
-            label="Try a question"
-            onPress={() => navigation.navigate('SingleQuestion', { noteId: note.id })}
-          />
+          {isInCourse(note, level) ? (
+            <Button
+              fills
+              label="Try a question"
+              onPress={() => navigation.navigate('SingleQuestion', { noteId: note.id })}
+            />
+          ) : (
+            <Text preset="secondary" colour="textMuted" align="center" style={styles.courseNotice}>
+              Not in your course
+            </Text>
+          )}
         </PagerFooter>
       }
     >
@@ -94,4 +100,7 @@ export function NoteScreen({ navigation, route }: ScreenProps<'Note'>): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ eyebrow: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  eyebrow: { flexShrink: 1 },
+  courseNotice: { flex: 1, alignSelf: 'center' },
+});

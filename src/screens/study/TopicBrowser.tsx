@@ -5,22 +5,20 @@ import { ChipRow } from '../../components/ChipRow';
 import { TopicRow } from '../../components/TopicRow';
 import { TopicsByPaper } from '../../components/TopicsByPaper';
 import { useLayout } from '../../components/useLayout';
-import { isInCourse } from '../../helpers/course/isInCourse';
 import { describeMastery } from '../../helpers/progress/mastery';
 import { formatCount } from '../../helpers/text/formatCount';
 import { useContent } from '../../providers/ContentProvider';
 import { useAppSelector } from '../../providers/StoreProvider';
 import { useAppNavigation } from '../../providers/useAppNavigation';
-import { selectCourseLevel } from '../../store/selectors';
+import { useCourseNotes } from '../../providers/useCourseNotes';
 import { SPACING } from '../../theme/metrics';
 
 export const TopicBrowser = memo(function TopicBrowser(): ReactElement {
   const navigation = useAppNavigation();
-  const { topics, listNotes } = useContent();
+  const { topics } = useContent();
   const { columnStyle } = useLayout(true);
-  const level = useAppSelector(selectCourseLevel);
   const masteryByTopic = useAppSelector(state => state.mastery.topics);
-  const notes = listNotes().filter(note => note.kind === 'note' && isInCourse(note, level));
+  const notes = useCourseNotes('note');
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

@@ -9,13 +9,11 @@ import { useContent } from '../../providers/ContentProvider';
 import { useAppSelector } from '../../providers/StoreProvider';
 import type { ScreenProps } from '../../types/routes';
 import { ChecklistLink } from './ChecklistLink';
-import {
-  DefinitionsSection,
-  EquationsSection,
-  NotesSection,
-  PracticalsSection,
-  SymbolsSection,
-} from './TopicSections';
+import { DefinitionsSection } from './topic/DefinitionsSection';
+import { EquationsSection } from './topic/EquationsSection';
+import { NotesSection } from './topic/NotesSection';
+import { PracticalsSection } from './topic/PracticalsSection';
+import { SymbolsSection } from './topic/SymbolsSection';
 
 const SECTIONS = {
   Notes: NotesSection,

@@ -18,6 +18,14 @@ async function openNote() {
   await pressControl(NOTE_TITLE);
 }
 
+async function searchOnFoundation(query) {
+  const courseLevel = { tier: 'foundation', course: 'combined' };
+  screen.unmount();
+  await renderApp({ prepare: store => store.dispatch(changeSettings({ courseLevel })) });
+  await pressControl('Study', 'tab');
+  await typeText('Search notes', query);
+}
+
 describe('a topic', () => {
   it.each([
     ['Key equations', 'temperature change = final temperature − initial temperature'],
@@ -109,15 +117,21 @@ describe('search', () => {
   });
 
   it('offers the matches that are outside the course', async () => {
-    const courseLevel = { tier: 'foundation', course: 'combined' };
-    screen.unmount();
-    await renderApp({ prepare: store => store.dispatch(changeSettings({ courseLevel })) });
-    await pressControl('Study', 'tab');
-    await typeText('Search notes', 'avogadro');
+    await searchOnFoundation('avogadro');
 
     await pressControl('Show anyway');
 
     expect(screen.getAllByRole('button', { name: /Avogadro/ })).not.toHaveLength(0);
+  });
+
+  it('opens a note outside the course without offering a question', async () => {
+    await searchOnFoundation('avogadro');
+    await pressControl('Show anyway');
+
+    await pressControl(content.getNote('the-mole').title);
+
+    expect(screen.getByText('Not in your course')).toBeOnTheScreen();
+    expect(screen.queryByText('Try a question')).not.toBeOnTheScreen();
   });
 
   it('says when nothing matches', async () => {

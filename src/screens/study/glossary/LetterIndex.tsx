@@ -1,6 +1,7 @@
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../../components/Text';
+import { useFirstScreenful } from '../../../components/useFirstScreenful';
 import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme';
 
@@ -51,6 +52,8 @@ export function LetterIndex({ letters, currentLetter, onJump }: Props): ReactEle
   const { isMotionReduced } = useTheme();
   const scrollRef = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
+  const { width: windowWidth } = useWindowDimensions();
+  const shownLetters = useFirstScreenful(letters, Math.ceil(windowWidth / MIN_TOUCH_SIZE));
   const currentIndex = letters.indexOf(currentLetter);
   useEffect(() => {
     if (width > 0) {
@@ -71,7 +74,7 @@ export function LetterIndex({ letters, currentLetter, onJump }: Props): ReactEle
       style={styles.scroller}
     >
       <View role="radiogroup" aria-label="Letter index" style={styles.keys}>
-        {letters.map(letter => (
+        {shownLetters.map(letter => (
           <LetterKey
             key={letter}
             letter={letter}

@@ -1,5 +1,13 @@
 import { memo, useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
-import { FlatList, Keyboard, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import {
+  FlatList,
+  Keyboard,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type NativeScrollEvent,
+} from 'react-native';
+import { useFirstScreenful } from '../../../components/useFirstScreenful';
 import { useLayout } from '../../../components/useLayout';
 import type { LetterGroup } from '../../../helpers/glossary/groupTermsByLetter';
 import {
@@ -16,6 +24,8 @@ import { TermRow } from './TermRow';
 import { useGlossaryMetrics } from './useGlossaryMetrics';
 
 const BATCH_ROW_COUNT = 12;
+/** The least height that the header, search field and letter index take above the list. */
+const MIN_HEADER_HEIGHT = 160;
 
 /** The terms from A to Z, below their letter index. */
 export const TermBrowser = memo(function TermBrowser({
@@ -26,6 +36,8 @@ export const TermBrowser = memo(function TermBrowser({
   const { columnStyle } = useLayout();
   const metrics = useGlossaryMetrics();
   const rows = useMemo(() => layOutGlossary(groups, metrics), [groups, metrics]);
+  const listHeight = useWindowDimensions().height - MIN_HEADER_HEIGHT;
+  const shownRows = useFirstScreenful(rows, rows.filter(row => row.offset < listHeight).length);
   const letters = groups.map(group => group.letter);
   const listRef = useRef<FlatList<GlossaryRowLayout>>(null);
   const [currentLetter, setCurrentLetter] = useState(letters[0] ?? '');
@@ -63,7 +75,7 @@ export const TermBrowser = memo(function TermBrowser({
       <FlatList
         ref={listRef}
         testID="glossary-list"
-        data={rows}
+        data={shownRows}
         keyExtractor={row => (row.kind === 'term' ? row.term.id : row.letter)}
         getItemLayout={(_rows, index) => ({
           index,
