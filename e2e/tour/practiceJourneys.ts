@@ -41,7 +41,8 @@ export const PRACTICE_JOURNEYS: Journey[] = [
       'class-code-setup': [goBack(), pressButton('Set a class quiz')],
       'class-code-topic-sheet': [pressButton('Change topic')],
       'class-code-board': [closeSheet(), pressButton('Create code')],
-      'class-code-valid': [enterShownCode],
+      'class-code-setup-last-code': [goBack()],
+      'class-code-valid': [pressButton('Show last code'), enterShownCode],
     },
   },
   {

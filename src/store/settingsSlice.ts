@@ -10,6 +10,7 @@ const initialState: Settings = {
   courseLevel: { tier: 'higher', course: 'separate' },
   taughtTopicIds: [...topicIdSchema.options],
   isCoursePromptDismissed: false,
+  lastClassCode: null,
 };
 
 export const settingsSlice = createSlice({

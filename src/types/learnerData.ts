@@ -85,6 +85,8 @@ const settingsSchema = v.object({
   courseLevel: courseLevelSchema,
   taughtTopicIds: v.pipe(v.array(topicIdSchema), v.minLength(3)),
   isCoursePromptDismissed: v.boolean(),
+  /** The class code most recently created on this device. */
+  lastClassCode: v.nullable(v.string()),
 });
 
 /** One schema for each stored slice. */

@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AttemptSlot } from './attempts';
 import type { CoachId, CoachSetup } from './coachSetup';
-import type { PracticalId, TopicId } from './course';
+import type { TopicId } from './course';
 import type { LocalDate } from './dates';
 
 export type TabRoutes = {
@@ -21,8 +21,8 @@ export type StackRoutes = {
   Glossary: undefined;
   ExamSkills: undefined;
   ExamSkill: { skillId: string };
-  /** `specRef` narrows the quiz to one section, and `practicalId` to one practical. */
-  QuizSetup: { topicId: TopicId; specRef?: string; practicalId?: PracticalId };
+  /** `specRef` narrows the quiz to one section. */
+  QuizSetup: { topicId: TopicId; specRef?: string };
   Player: { slot: AttemptSlot };
   SingleQuestion: { noteId: string };
   Result: { attemptId: string };

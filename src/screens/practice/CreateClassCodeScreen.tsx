@@ -10,11 +10,13 @@ import { createClassCode, listClassQuizCandidates } from '../../helpers/classCod
 import { listCourseSubtopics } from '../../helpers/course/courseSections';
 import { useContent } from '../../providers/ContentProvider';
 import { useServices } from '../../providers/ServicesProvider';
-import { useAppSelector } from '../../providers/StoreProvider';
+import { useAppDispatch, useAppSelector } from '../../providers/StoreProvider';
 import { selectCourseLevel } from '../../store/selectors';
+import { changeSettings } from '../../store/settingsSlice';
 import type { ClassQuizSetup } from '../../types/classCode';
 import type { Topic } from '../../types/course';
 import type { ScreenProps } from '../../types/routes';
+import { LastClassCode } from './LastClassCode';
 import { LengthPicker } from './LengthPicker';
 import { SetupFooter } from './SetupFooter';
 import { SubtopicRow } from './SubtopicRow';
@@ -27,9 +29,11 @@ function selectWholeTopic(topic: Topic): Pick<ClassQuizSetup, 'topicId' | 'subto
 export function CreateClassCodeScreen({
   navigation,
 }: ScreenProps<'CreateClassCode'>): ReactElement {
+  const dispatch = useAppDispatch();
   const content = useContent();
   const { idGenerator } = useServices();
   const ownLevel = useAppSelector(selectCourseLevel);
+  const lastCode = useAppSelector(state => state.settings.lastClassCode);
   const [setup, setSetup] = useState<ClassQuizSetup>({
     ...selectWholeTopic(content.getTopic('atomic-structure')),
     level: ownLevel,
@@ -41,6 +45,7 @@ export function CreateClassCodeScreen({
 
   function showCode(): void {
     const code = createClassCode(setup, content, idGenerator.createId());
+    dispatch(changeSettings({ lastClassCode: code }));
     navigation.navigate('ClassCode', { code });
   }
 
@@ -64,6 +69,7 @@ export function CreateClassCodeScreen({
       <TwoPanes
         first={
           <>
+            {lastCode && <LastClassCode code={lastCode} />}
             <CourseLevelPicker level={setup.level} onChange={level => changeSetup({ level })} />
             <LengthPicker length={setup.length} onChange={length => changeSetup({ length })} />
           </>

@@ -4,7 +4,12 @@ import { ShortcutTile } from '../../components/ShortcutTile';
 import { useAppNavigation } from '../../providers/useAppNavigation';
 
 const SHORTCUTS = [
-  { route: 'WrittenQuestions', label: 'Written answers', icon: 'pencil-outline', colour: 'violet' },
+  {
+    route: 'WrittenQuestions',
+    label: '6-mark questions',
+    icon: 'pencil-outline',
+    colour: 'violet',
+  },
   { route: 'EnterClassCode', label: 'Enter a code', icon: 'form-textbox-password', colour: 'teal' },
   {
     route: 'CreateClassCode',

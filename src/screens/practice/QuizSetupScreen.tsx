@@ -9,31 +9,25 @@ import { useAppDispatch, useAppSelector } from '../../providers/StoreProvider';
 import { selectCourseLevel } from '../../store/selectors';
 import { startQuiz } from '../../store/startThunks';
 import type { QuizLength, QuizScope } from '../../types/quizSetup';
-import type { ScreenProps, StackRoutes } from '../../types/routes';
+import type { ScreenProps } from '../../types/routes';
 import { LengthPicker } from './LengthPicker';
 import { ScopePicker } from './ScopePicker';
 import { SectionNotes } from './SectionNotes';
 import { SetupFooter } from './SetupFooter';
 
-function getInitialScope({ specRef, practicalId }: StackRoutes['QuizSetup']): QuizScope {
-  if (specRef) {
-    return { kind: 'section', specRef };
-  }
-  return practicalId ? { kind: 'practical', practicalId } : { kind: 'topic' };
-}
-
 export function QuizSetupScreen({ navigation, route }: ScreenProps<'QuizSetup'>): ReactElement {
+  const { topicId, specRef } = route.params;
   const dispatch = useAppDispatch();
   const { getTopic, listQuestionSummaries } = useContent();
-  const topic = getTopic(route.params.topicId);
+  const topic = getTopic(topicId);
   const level = useAppSelector(selectCourseLevel);
   const mastery = useAppSelector(state => state.mastery.topics[topic.id]);
-  const initialScope = getInitialScope(route.params);
-  const [scope, setScope] = useState(initialScope);
-  const [length, setLength] = useState<QuizLength>(initialScope.kind === 'section' ? 5 : 10);
+  const initialScope: QuizScope = specRef ? { kind: 'section', specRef } : { kind: 'topic' };
+  const [scope, setScope] = useState<QuizScope>(initialScope);
+  const [length, setLength] = useState<QuizLength>(specRef ? 5 : 10);
   const { source, filter } = resolveQuizScope(scope, topic, level);
 
-  function beginQuiz(): void {
+  function runQuiz(): void {
     dispatch(startQuiz(source, filter, length));
     navigation.replace('Player', { slot: 'quiz' });
   }
@@ -51,7 +45,7 @@ export function QuizSetupScreen({ navigation, route }: ScreenProps<'QuizSetup'>)
               ? 'Tick at least one subtopic.'
               : 'These questions are for a different tier or course.'
           }
-          onPress={beginQuiz}
+          onPress={runQuiz}
         />
       }
     >

@@ -7,13 +7,11 @@ import { ListCard } from '../../components/ListCard';
 import { Section } from '../../components/Section';
 import { listCourseSubtopics } from '../../helpers/course/courseSections';
 import { getPracticalNumber } from '../../helpers/course/getPracticalNumber';
-import { isInCourse } from '../../helpers/course/isInCourse';
 import { getSectionTitle } from '../../helpers/course/resolveQuizScope';
-import { useContent } from '../../providers/ContentProvider';
+import { useCourseNotes } from '../../providers/useCourseNotes';
 import { TOPIC_COLOURS } from '../../theme/colours';
 import { SPACING } from '../../theme/metrics';
 import type { CourseLevel, Topic } from '../../types/course';
-import type { NoteOfKind } from '../../types/notes';
 import type { QuizScope } from '../../types/quizSetup';
 import { SubtopicRow } from './SubtopicRow';
 
@@ -39,14 +37,8 @@ function getScopeKey(scope: QuizScope): string {
 
 export function ScopePicker({ topic, level, initialScope, scope, onChange }: Props): ReactElement {
   const subtopics = listCourseSubtopics(topic, level);
-  const practicals = useContent()
-    .listNotes()
-    .filter((note): note is NoteOfKind<'practical'> => note.kind === 'practical')
-    .filter(
-      note =>
-        note.practicalId === getScopeKey(initialScope) ||
-        (note.topicId === topic.id && isInCourse(note, level)),
-    )
+  const practicals = useCourseNotes('practical')
+    .filter(note => note.topicId === topic.id)
     .sort(
       (left, right) => getPracticalNumber(left.practicalId) - getPracticalNumber(right.practicalId),
     );

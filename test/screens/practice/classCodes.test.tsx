@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createClassCode, readClassCode } from '../../../src/helpers/classCode/classCodes';
 import { changeCourseLevel } from '../../../src/store/courseThunks';
+import { changeSettings } from '../../../src/store/settingsSlice';
 import { content } from '../../support/content';
 import { COMBINED_FOUNDATION, SEPARATE_HIGHER } from '../../support/courseArbitraries';
 import { getShownQuestion } from '../../support/playQuestions';
@@ -8,6 +9,15 @@ import { pressControl, renderApp, typeText } from '../../support/renderApp';
 
 const SETUP = { topicId: 'energy', subtopicIds: ['4.5.2'], level: SEPARATE_HIGHER, length: 5 };
 const CODE = createClassCode(SETUP, content, 'seed');
+const OTHER_SUMMARIES = content
+  .listQuestionSummaries()
+  .filter(({ specRef }) => specRef !== '4.5.1.1');
+const OTHER_EDITION = { ...content, listQuestionSummaries: () => OTHER_SUMMARIES };
+
+async function openClassQuizSetup() {
+  await pressControl('Practice', 'tab');
+  await pressControl('Set a class quiz');
+}
 
 async function enterCode(text, options) {
   await renderApp(options);
@@ -18,8 +28,7 @@ async function enterCode(text, options) {
 
 it('shows a code for the teacher’s choices, and runs the quiz of that code', async () => {
   await renderApp();
-  await pressControl('Practice', 'tab');
-  await pressControl('Set a class quiz');
+  await openClassQuizSetup();
   await pressControl('Change topic');
   await pressControl('Energy changes', 'radio');
   await pressControl('Exothermic and endothermic reactions', 'checkbox');
@@ -60,9 +69,31 @@ it('reports a short code on submit and a mistyped one at once, and keeps the tex
 });
 
 it('says when a code is from another edition', async () => {
-  const summaries = content.listQuestionSummaries().filter(({ specRef }) => specRef !== '4.5.1.1');
-
-  await enterCode(CODE, { appContent: { ...content, listQuestionSummaries: () => summaries } });
+  await enterCode(CODE, { appContent: OTHER_EDITION });
 
   expect(screen.getByText(/different edition/)).toBeOnTheScreen();
+});
+
+it('shows the last created code again after a restart', async () => {
+  const app = await renderApp();
+  await openClassQuizSetup();
+  await pressControl('Create code');
+  const expectedLabel = screen.getByRole('img', { name: /^Class code/ }).props['aria-label'];
+  await app.restart();
+  await openClassQuizSetup();
+
+  await pressControl('Show last code');
+
+  expect(screen.getByRole('img', { name: expectedLabel })).toBeOnTheScreen();
+});
+
+it('does not offer a last code from another edition', async () => {
+  await renderApp({
+    appContent: OTHER_EDITION,
+    prepare: store => store.dispatch(changeSettings({ lastClassCode: CODE })),
+  });
+
+  await openClassQuizSetup();
+
+  expect(screen.queryByText('Show last code')).not.toBeOnTheScreen();
 });
