@@ -16,6 +16,7 @@ test('a learner extends a streak, tidies the history, sets a reminder and then r
 
   await pressControl(page, 'Home', 'tab');
   await pressControl(page, /^Progress/);
+  await pressControl(page, 'Quiz history', 'radio');
   await pressControl(page, /^Delete Daily Challenge, Today/);
   await pressControl(page, /^Delete$/);
   await expect(page.getByText(/^Today · 4 of 5/)).toBeHidden();

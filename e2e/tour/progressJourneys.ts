@@ -5,6 +5,7 @@ export const PROGRESS_JOURNEYS: Journey[] = [
   {
     scenes: {
       'progress-empty': [pressButton(/^Progress/)],
+      'progress-history-empty': [pressRadio(/history/i)],
       'progress-workings-empty': [pressRadio(/workings/i)],
     },
   },
@@ -12,16 +13,16 @@ export const PROGRESS_JOURNEYS: Journey[] = [
     parameters: { learner: 'regular' },
     scenes: {
       'progress-typical': [pressButton(/^Progress/)],
+      'progress-history': [pressRadio(/history/i)],
       'progress-delete-sheet': [pressFirst('button', /^Delete /)],
       'progress-workings': [closeSheet(), pressRadio(/workings/i)],
-      'progress-topics': [pressRadio('Topics')],
     },
   },
   {
     parameters: { learner: 'attempts3000' },
     scenes: {
       'home-full': [openTab('Home')],
-      'progress-full': [pressButton(/^Progress/)],
+      'progress-full': [pressButton(/^Progress/), pressRadio(/history/i)],
     },
   },
 ];

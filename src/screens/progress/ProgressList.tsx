@@ -1,11 +1,13 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { BelowFold } from '../../components/BelowFold';
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/CardList';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { EmptyState } from '../../components/EmptyState';
 import { ResetProgressButton } from '../../components/ResetProgressButton';
 import { Stack } from '../../components/Stack';
+import { useFirstScreenful } from '../../components/useFirstScreenful';
 import { useLayout } from '../../components/useLayout';
 import { formatCount } from '../../helpers/text/formatCount';
 import { useContent } from '../../providers/ContentProvider';
@@ -20,16 +22,19 @@ import type { Topic } from '../../types/course';
 import type { CoachSession } from '../../types/learnerData';
 import { AttemptRow } from './AttemptRow';
 import { MasteryRow } from './MasteryRow';
+import { ProgressOverview } from './ProgressOverview';
 import { WorkingRow } from './WorkingRow';
 
 const LIST_CHOICES = [
+  { value: 'topics', label: 'Topics', shortLabel: 'Topics' },
   { value: 'history', label: 'Quiz history', shortLabel: 'History' },
   { value: 'workings', label: 'Saved workings', shortLabel: 'Workings' },
-  { value: 'topics', label: 'Topics', shortLabel: 'Topics' },
 ] as const;
 
 /** A list starts this short, so that years of history do not put the reset out of reach. */
 const COLLAPSED_ROW_COUNT = 10;
+/** The rows that a tall phone shows below the overview without scrolling. */
+const VISIBLE_ROW_COUNT = 2;
 
 type ListName = (typeof LIST_CHOICES)[number]['value'];
 type Entry = FinishedAttempt | CoachSession | Topic;
@@ -41,37 +46,46 @@ function renderEntry(entry: Entry): ReactElement {
   return 'coach' in entry ? <WorkingRow session={entry} /> : <MasteryRow topic={entry} />;
 }
 
-/** One virtualised list serves all three choices, so switching keeps the scroll offset. */
-export function ProgressList({ header }: { header: ReactNode }): ReactElement {
+/**
+ * One virtualised list serves every choice, so switching keeps the scroll offset. On a wide screen
+ * the overview and the topics are in the other pane, and are left out here.
+ */
+export function ProgressList(): ReactElement {
   const navigation = useAppNavigation();
   const resetProgress = useProgressReset();
-  const { isNarrow } = useLayout();
+  const { isNarrow, isWide } = useLayout();
   const { isPresenting } = useTheme();
   const { topics } = useContent();
   const history = useAppSelector(selectHistory);
   const workings = useAppSelector(state => state.coachSessions.items);
-  const [listName, setListName] = useState<ListName>('history');
+  const [chosenListName, setChosenListName] = useState<ListName>('topics');
   const [expandedListName, setExpandedListName] = useState<ListName>();
-  const entries = { history, workings, topics }[listName];
+  const choices = LIST_CHOICES.filter(({ value }) => !isWide || value !== 'topics');
+  const listName = isWide && chosenListName === 'topics' ? 'history' : chosenListName;
+  const entries: Entry[] = { history, workings, topics }[listName];
   const isCollapsed = listName !== expandedListName && entries.length > COLLAPSED_ROW_COUNT;
+  const shownEntries = useFirstScreenful(
+    isCollapsed ? entries.slice(0, COLLAPSED_ROW_COUNT) : entries,
+    isWide ? COLLAPSED_ROW_COUNT : VISIBLE_ROW_COUNT,
+  );
 
   return (
     <CardList<Entry>
-      items={isCollapsed ? entries.slice(0, COLLAPSED_ROW_COUNT) : entries}
+      items={shownEntries}
       getKey={entry => entry.id}
       renderItem={renderEntry}
       header={
         <Stack gap="lg" style={styles.header}>
-          {header}
+          {!isWide && <ProgressOverview />}
           <ChoiceChips
             label="List to show"
             layout="fill"
-            choices={LIST_CHOICES.map(({ value, label, shortLabel }) => ({
+            choices={choices.map(({ value, label, shortLabel }) => ({
               value,
-              label: isNarrow || isPresenting ? shortLabel : label,
+              label: isNarrow ? shortLabel : label,
             }))}
             value={listName}
-            onChange={setListName}
+            onChange={setChosenListName}
           />
         </Stack>
       }
@@ -95,16 +109,18 @@ export function ProgressList({ header }: { header: ReactNode }): ReactElement {
         )
       }
       footer={
-        <Stack gap="xxl" style={styles.footer}>
-          {isCollapsed && (
-            <Button
-              label={`Show all ${formatCount(entries.length)}`}
-              variant="secondary"
-              onPress={() => setExpandedListName(listName)}
-            />
-          )}
-          <ResetProgressButton onReset={resetProgress} />
-        </Stack>
+        <BelowFold>
+          <Stack gap="xxl" style={styles.footer}>
+            {isCollapsed && (
+              <Button
+                label={`Show all ${formatCount(entries.length)}`}
+                variant="secondary"
+                onPress={() => setExpandedListName(listName)}
+              />
+            )}
+            <ResetProgressButton onReset={resetProgress} />
+          </Stack>
+        </BelowFold>
       }
     />
   );

@@ -23,6 +23,7 @@ export const JOURNEYS = [
     title: 'empty states',
     steps: [
       /^Progress/,
+      createRadioPress('Quiz history'),
       createRadioPress(/workings/i),
       'Back',
       createTabPress('Challenge'),
@@ -38,10 +39,10 @@ export const JOURNEYS = [
     learner: 'regular',
     steps: [
       /^Progress/,
+      createRadioPress('Quiz history'),
       createFirstPress('button', /^Delete /),
       'Close',
       createRadioPress(/workings/i),
-      createRadioPress('Topics'),
       'Back',
       createTabPress('Challenge'),
       /^Start/,

@@ -100,6 +100,7 @@ it('abandons Monday’s paused challenge on Tuesday’s return to the foreground
   expect(screen.getByText('Not started')).toBeOnTheScreen();
   await pressControl('Home', 'tab');
   await pressControl('Progress');
+  await pressControl('Quiz history', 'radio');
   expect(screen.getByText('Yesterday · left early')).toBeOnTheScreen();
 });
 

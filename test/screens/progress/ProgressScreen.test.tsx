@@ -18,8 +18,13 @@ async function renderProgress(options) {
   return app;
 }
 
+async function renderHistory(options) {
+  await renderProgress(options);
+  await pressControl('Quiz history', 'radio');
+}
+
 it('leads from an empty history to Practice', async () => {
-  await renderProgress();
+  await renderHistory();
 
   await pressControl('Take a quiz');
 
@@ -41,9 +46,15 @@ it('sets up a quiz on the weakest topic', async () => {
   expect(screen.getByText('Energy changes')).toBeOnTheScreen();
 });
 
+it('opens with a row for each topic below the chart', async () => {
+  await renderProgress();
+
+  expect(screen.getByRole('radio', { name: 'Topics' })).toBeChecked();
+  expect(screen.getByRole('button', { name: /^Atomic structure/ })).toBeOnTheScreen();
+});
+
 it('opens a topic from its row', async () => {
   await renderProgress({ prepare: takeQuiz });
-  await pressControl('Topics', 'radio');
 
   await pressControl('80% mastery');
 
@@ -51,7 +62,7 @@ it('opens a topic from its row', async () => {
 });
 
 it('opens the answers of a history entry', async () => {
-  await renderProgress({ prepare: takeQuiz });
+  await renderHistory({ prepare: takeQuiz });
 
   await pressControl(HISTORY_ENTRY);
 
@@ -59,7 +70,7 @@ it('opens the answers of a history entry', async () => {
 });
 
 it('keeps a history entry when its deletion is cancelled', async () => {
-  await renderProgress({ prepare: takeQuiz });
+  await renderHistory({ prepare: takeQuiz });
 
   await pressControl(/^Delete Energy changes/);
   await pressControl('Cancel');
@@ -68,7 +79,7 @@ it('keeps a history entry when its deletion is cancelled', async () => {
 });
 
 it('keeps the XP and mastery of a deleted history entry', async () => {
-  await renderProgress({ prepare: takeQuiz });
+  await renderHistory({ prepare: takeQuiz });
 
   await pressControl(/^Delete Energy changes/);
   await pressControl(/^Delete$/);
@@ -90,7 +101,7 @@ it('reopens a saved working in its coach', async () => {
 });
 
 it('mounts only a few rows of a long history', async () => {
-  await renderProgress({ learner: 'attempts3000' });
+  await renderHistory({ learner: 'attempts3000' });
 
   await pressControl('Show all 3,000');
 

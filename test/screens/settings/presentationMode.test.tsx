@@ -29,6 +29,7 @@ const JOURNEYS = {
     inspectScreen();
     await pressControl('Progress');
     inspectScreen();
+    await pressControl(/history/i, 'radio');
     await pressControl(/^Delete Daily Challenge, Yesterday/);
     inspectScreen();
     await pressControl('Cancel');
