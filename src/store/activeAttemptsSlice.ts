@@ -34,33 +34,28 @@ export const activeAttemptsSlice = createSlice({
         state[`${slot}Draft`] = null;
       }
     },
-    /** `questionIds` must keep the answered questions. The draft goes only if its question does. */
+    /** Keeps the answers, the position and the draft of the questions that are in `questionIds`. */
     replaceQuestions(
       state,
       { payload: { slot, questionIds } }: SlotAction<{ questionIds: string[] }>,
     ) {
       const attempt = state[slot];
-      if (attempt) {
-        if (questionIds[attempt.questionIndex] !== attempt.questionIds[attempt.questionIndex]) {
-          state[`${slot}Draft`] = null;
-        }
-        attempt.questionIds = questionIds;
+      if (!attempt) {
+        return;
       }
-    },
-    /** Drops questions that an update removed from the content, with their answers. */
-    removeQuestions(
-      state,
-      { payload: { slot, questionIds } }: SlotAction<{ questionIds: string[] }>,
-    ) {
-      const attempt = state[slot];
-      if (attempt) {
-        attempt.questionIds = attempt.questionIds.filter(id => !questionIds.includes(id));
-        attempt.answers = attempt.answers.filter(
-          answer => !questionIds.includes(answer.questionId),
-        );
-        attempt.questionIndex = Math.min(attempt.answers.length, attempt.questionIds.length - 1);
+      const currentId = attempt.questionIds[attempt.questionIndex];
+      attempt.questionIds = questionIds;
+      attempt.answers = attempt.answers.filter(answer => questionIds.includes(answer.questionId));
+      attempt.questionIndex = questionIds.findIndex(id => id === currentId);
+      if (attempt.questionIndex === -1) {
+        attempt.questionIndex = Math.min(attempt.answers.length, questionIds.length - 1);
         state[`${slot}Draft`] = null;
       }
+    },
+    /** Empties `slot` without recording its attempt. */
+    discardAttempt(state, { payload: slot }: PayloadAction<AttemptSlot>) {
+      state[slot] = null;
+      state[`${slot}Draft`] = null;
     },
   },
   extraReducers: builder =>
@@ -77,5 +72,5 @@ export const activeAttemptsSlice = createSlice({
       }),
 });
 
-export const { changeDraft, submitAnswer, advanceQuestion, replaceQuestions, removeQuestions } =
+export const { changeDraft, submitAnswer, advanceQuestion, replaceQuestions, discardAttempt } =
   activeAttemptsSlice.actions;

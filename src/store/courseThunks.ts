@@ -1,7 +1,8 @@
 import { replaceOutOfCourseQuestions } from '../helpers/course/replaceOutOfCourseQuestions';
+import { ATTEMPT_SLOTS } from '../helpers/quiz/attemptState';
 import type { ClassQuiz } from '../types/classCode';
 import type { CourseLevel } from '../types/course';
-import { replaceQuestions } from './activeAttemptsSlice';
+import { changeQuestions } from './finishThunks';
 import { changeSettings } from './settingsSlice';
 import { startQuestions } from './startThunks';
 import type { AppThunk } from './storeTypes';
@@ -10,12 +11,12 @@ import type { AppThunk } from './storeTypes';
 export function changeCourseLevel(level: CourseLevel): AppThunk {
   return (dispatch, getState, { content }) => {
     const { activeAttempts, review } = getState();
-    for (const slot of ['quiz', 'challenge'] as const) {
+    for (const slot of ATTEMPT_SLOTS) {
       const attempt = activeAttempts[slot];
       if (attempt && attempt.source.kind !== 'classCode') {
         const context = { content, level, cards: review.cards };
         const questionIds = replaceOutOfCourseQuestions(attempt, context);
-        dispatch(replaceQuestions({ slot, questionIds }));
+        dispatch(changeQuestions(slot, questionIds));
       }
     }
     dispatch(changeSettings({ courseLevel: level, isCoursePromptDismissed: true }));

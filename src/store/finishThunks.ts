@@ -1,12 +1,11 @@
 import { calculateScorePct } from '../helpers/progress/mastery';
 import { calculateAttemptXp, listCorrectQuestionIds } from '../helpers/progress/xp';
-import { isExpired, isFullyAnswered } from '../helpers/quiz/attemptState';
+import { ATTEMPT_SLOTS, isExpired, isFullyAnswered } from '../helpers/quiz/attemptState';
 import type { ActiveAttempt, AttemptSlot, FinishedAttempt } from '../types/attempts';
-import { removeQuestions } from './activeAttemptsSlice';
+import { discardAttempt, replaceQuestions } from './activeAttemptsSlice';
 import { abandonAttempt, completeAttempt } from './events';
+import { selectChallengeStatus } from './selectors';
 import type { AppThunk, RootState } from './storeTypes';
-
-const SLOTS: AttemptSlot[] = ['quiz', 'challenge'];
 
 function createFinishedAttempt(
   attempt: ActiveAttempt,
@@ -58,22 +57,38 @@ export function finishAttempt(slot: AttemptSlot): AppThunk<FinishedAttempt | und
   };
 }
 
+/** Gives the attempt in `slot` these questions, and ends it if `questionIds` is empty. */
+export function changeQuestions(slot: AttemptSlot, questionIds: string[]): AppThunk {
+  return dispatch => {
+    dispatch(replaceQuestions({ slot, questionIds }));
+    if (questionIds.length === 0) {
+      dispatch(finishAttempt(slot));
+    }
+  };
+}
+
 /** Skips questions that the content no longer has, and ends attempts that cannot be resumed. */
 export function settleActiveAttempts(): AppThunk {
   return (dispatch, getState, { services, content }) => {
-    for (const slot of SLOTS) {
+    for (const slot of ATTEMPT_SLOTS) {
       const attempt = getState().activeAttempts[slot];
       if (!attempt) {
         continue;
       }
-      const missingIds = attempt.questionIds.filter(id => !content.getQuestionSummary(id));
-      if (missingIds.length > 0) {
-        dispatch(removeQuestions({ slot, questionIds: missingIds }));
-      }
+      const { source } = attempt;
+      // A stored challenge can be completed separately during a launch that fails to read it.
       if (
-        missingIds.length === attempt.questionIds.length ||
-        isExpired(attempt, services.clock.getCurrentTime())
+        source.kind === 'challenge' &&
+        selectChallengeStatus(getState(), source.date) === 'done'
       ) {
+        dispatch(discardAttempt(slot));
+        continue;
+      }
+      const existingIds = attempt.questionIds.filter(id => content.getQuestionSummary(id));
+      if (existingIds.length < attempt.questionIds.length) {
+        dispatch(changeQuestions(slot, existingIds));
+      }
+      if (isExpired(attempt, services.clock.getCurrentTime())) {
         dispatch(finishAttempt(slot));
       }
     }

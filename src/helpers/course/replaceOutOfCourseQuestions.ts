@@ -12,6 +12,7 @@ type Context = { content: Content; level: CourseLevel; cards: ReviewCards };
 /**
  * Returns the question ids of `attempt`, with each unanswered question outside `level` replaced by
  * one from the same topic. The length and the topics of the attempt therefore stay the same.
+ * A retry only loses such questions, because it pays XP for wrong answers and no others.
  */
 export function replaceOutOfCourseQuestions(
   attempt: ActiveAttempt,
@@ -22,6 +23,9 @@ export function replaceOutOfCourseQuestions(
     const summary = content.getQuestionSummary(questionId);
     if (index < attempt.answers.length || !summary || isInCourse(summary, level)) {
       return [questionId];
+    }
+    if (attempt.source.kind === 'retry') {
+      return [];
     }
     const candidates = filterQuestions(content.listQuestionSummaries(), level, {
       topicId: summary.topicId,

@@ -1,6 +1,8 @@
 import type { ActiveAttempt, AttemptSlot, AttemptSource } from '../../types/attempts';
 import { getLocalDate } from '../dates/localDates';
 
+export const ATTEMPT_SLOTS: readonly AttemptSlot[] = ['quiz', 'challenge'];
+
 const QUIZ_RESUME_WINDOW_MS = 24 * 60 * 60 * 1000;
 
 export function getAttemptSlot(source: AttemptSource): AttemptSlot {
