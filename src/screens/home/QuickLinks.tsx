@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
-import { useLayout } from '../../components/useLayout';
 import { useAppNavigation } from '../../providers/useAppNavigation';
+import { useHasRoomForIcons } from './useHasRoomForIcons';
 
 const LINKS = [
   { route: 'Glossary', label: 'Glossary', icon: 'alphabetical-variant' },
@@ -11,14 +10,9 @@ const LINKS = [
   { route: 'Progress', label: 'Progress', icon: 'chart-bar' },
 ] as const;
 
-/** Below this window width, at 100% text, the links fit on one line only without icons. */
-const MIN_WIDTH_FOR_ICONS = 380;
-
 export function QuickLinks(): ReactElement {
   const navigation = useAppNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const { isNarrow } = useLayout();
-  const showsIcons = !isNarrow && width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const showsIcons = useHasRoomForIcons();
   return (
     <ChipRow>
       {LINKS.map(({ route, label, icon }) => (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Row } from '../../components/Row';
 import { ShortcutTile } from '../../components/ShortcutTile';
+import { useLayout } from '../../components/useLayout';
 import { useAppNavigation } from '../../providers/useAppNavigation';
 
 const SHORTCUTS = [
@@ -21,13 +22,14 @@ const SHORTCUTS = [
 
 export function PracticeShortcuts(): ReactElement {
   const navigation = useAppNavigation();
+  const { isTextOversized } = useLayout();
   return (
     <Row wraps align="stretch">
       {SHORTCUTS.map(({ route, ...appearance }) => (
         <ShortcutTile
           key={route}
           {...appearance}
-          minWidth="30%"
+          minWidth={isTextOversized ? '45%' : '30%'}
           onPress={() => navigation.navigate(route)}
         />
       ))}

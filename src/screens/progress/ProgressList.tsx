@@ -16,7 +16,6 @@ import { useAppNavigation } from '../../providers/useAppNavigation';
 import { useProgressReset } from '../../providers/useProgressReset';
 import { selectHistory } from '../../store/selectors';
 import { SPACING } from '../../theme/metrics';
-import { useTheme } from '../../theme/theme';
 import type { FinishedAttempt } from '../../types/attempts';
 import type { Topic } from '../../types/course';
 import type { CoachSession } from '../../types/learnerData';
@@ -54,7 +53,6 @@ export function ProgressList(): ReactElement {
   const navigation = useAppNavigation();
   const resetProgress = useProgressReset();
   const { isNarrow, isWide } = useLayout();
-  const { isPresenting } = useTheme();
   const { topics } = useContent();
   const history = useAppSelector(selectHistory);
   const workings = useAppSelector(state => state.coachSessions.items);

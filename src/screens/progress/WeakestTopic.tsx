@@ -26,7 +26,7 @@ export function WeakestTopic({ topic, masteryPct }: Props): ReactElement {
         <TopicTile topic={topic} masteryPct={masteryPct} size={44} />
         <Stack fills>
           <Text preset="secondaryLabel">{topic.title}</Text>
-          <Text preset="secondary" colour="textMuted">{`Weakest topic · ${masteryPct}%`}</Text>
+          <Text preset="secondary" colour="textMuted">{`Weakest · ${masteryPct}%`}</Text>
         </Stack>
         {!isNarrow && practiseChip}
       </Row>

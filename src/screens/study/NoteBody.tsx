@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { TwoPanes } from '../../components/TwoPanes';
 import { useLayout } from '../../components/useLayout';
-import { listFencedBlocks, removeFencedBlocks } from '../../helpers/notes/noteMarkup';
+import { listFencedBlocks, removeFencedBlocks } from '../../helpers/notes/fencedBlocks';
 import { useContent } from '../../providers/ContentProvider';
 import { NoteFigure } from './NoteFigure';
 import { NoteMarkdown } from './NoteMarkdown';

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { CourseBadges } from '../../components/CourseBadges';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
@@ -8,6 +9,7 @@ import { getPracticalNumber } from '../../helpers/course/getPracticalNumber';
 import { estimateReadingMinutes } from '../../helpers/notes/readableNotes';
 import { useContent } from '../../providers/ContentProvider';
 import { useAppNavigation } from '../../providers/useAppNavigation';
+import { SPACING } from '../../theme/metrics';
 import type { Note } from '../../types/notes';
 import { BookmarkButton } from './BookmarkButton';
 
@@ -23,7 +25,7 @@ export const NoteRow = memo(function NoteRow({ note, showsTopic }: Props): React
       title={note.title}
       leading={showsTopic && <TopicTile topic={getTopic(note.topicId)} size={44} />}
       detail={
-        <Row gap="xs" wraps>
+        <Row wraps style={styles.detail}>
           <Text
             preset="secondary"
             colour="textMuted"
@@ -36,3 +38,5 @@ export const NoteRow = memo(function NoteRow({ note, showsTopic }: Props): React
     />
   );
 });
+
+const styles = StyleSheet.create({ detail: { rowGap: SPACING.xs } });

@@ -16,7 +16,7 @@ import { SPACING } from '../../theme/metrics';
 export const TopicBrowser = memo(function TopicBrowser(): ReactElement {
   const navigation = useAppNavigation();
   const { topics } = useContent();
-  const { columnStyle } = useLayout(true);
+  const { columnStyle, isWide } = useLayout(true);
   const masteryByTopic = useAppSelector(state => state.mastery.topics);
   const notes = useCourseNotes('note');
   return (
@@ -27,13 +27,18 @@ export const TopicBrowser = memo(function TopicBrowser(): ReactElement {
     >
       <ChipRow>
         <Chip
+          grows={!isWide}
           label="Bookmarks"
           icon="star"
           iconColour="star"
           onPress={() => navigation.navigate('Bookmarks')}
         />
-        <Chip label="Glossary" onPress={() => navigation.navigate('Glossary')} />
-        <Chip label="Exam Skills" onPress={() => navigation.navigate('ExamSkills')} />
+        <Chip grows={!isWide} label="Glossary" onPress={() => navigation.navigate('Glossary')} />
+        <Chip
+          grows={!isWide}
+          label="Exam Skills"
+          onPress={() => navigation.navigate('ExamSkills')}
+        />
       </ChipRow>
       <TopicsByPaper
         topics={topics}

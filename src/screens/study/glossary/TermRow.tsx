@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { ListSegment } from '../../../components/ListSegment';
 import { Text } from '../../../components/Text';
 import type { TermRowLayout } from '../../../helpers/glossary/layOutGlossary';
-import { getPlainText } from '../../../helpers/notes/noteMarkup';
+import { getPlainText } from '../../../helpers/notes/inlineMarkup';
 import { SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme';
 import type { GlossaryTerm } from '../../../types/notes';
