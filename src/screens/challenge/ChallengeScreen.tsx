@@ -19,7 +19,7 @@ export function ChallengeScreen(): ReactElement {
   const today = useCurrentDate();
   const isDone = useAppSelector(state => selectChallengeStatus(state, today) === 'done');
   return (
-    <Screen isTab hasTwoPanes>
+    <Screen isTab>
       <Text role="heading" preset="title">
         Challenge
       </Text>

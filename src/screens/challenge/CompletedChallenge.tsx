@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChallengeDoneCard } from '../../components/ChallengeDoneCard';
-import { TwoPanes } from '../../components/TwoPanes';
 import { calculateChallengeXp, listCorrectQuestionIds } from '../../helpers/progress/xp';
 import { useCurrentDate } from '../../providers/CurrentDateProvider';
 import { useAppSelector } from '../../providers/StoreProvider';
@@ -23,23 +22,20 @@ export function CompletedChallenge(): ReactElement {
     xpEarned: calculateChallengeXp(score),
   };
   return (
-    <TwoPanes
-      first={<ChallengeDoneCard streak={streak} result={result} isCelebrating={false} />}
-      second={
-        <>
-          <Card>
-            <WeekCalendar />
-          </Card>
-          <ComeBackCard />
-          {result && (
-            <Button
-              label="Review today’s answers"
-              variant="secondary"
-              onPress={() => navigation.navigate('AnswerReview', { challengeDate: today })}
-            />
-          )}
-        </>
-      }
-    />
+    <>
+      <ChallengeDoneCard streak={streak} result={result} isCelebrating={false} />
+
+      <Card>
+        <WeekCalendar />
+      </Card>
+      <ComeBackCard />
+      {result && (
+        <Button
+          label="Review today’s answers"
+          variant="secondary"
+          onPress={() => navigation.navigate('AnswerReview', { challengeDate: today })}
+        />
+      )}
+    </>
   );
 }

@@ -5,7 +5,6 @@ import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { TwoPanes } from '../../components/TwoPanes';
 import { useAppSelector } from '../../providers/StoreProvider';
 import { useAppNavigation } from '../../providers/useAppNavigation';
 import { useTodaysChallenge } from '../../providers/useTodaysChallenge';
@@ -20,33 +19,26 @@ export function PendingChallenge(): ReactElement {
   const { status, answerCount, goToChallenge } = useTodaysChallenge();
   const { reminderOn, reminderTime } = useAppSelector(state => state.settings);
   return (
-    <TwoPanes
-      first={
-        <>
-          <ChallengeCard status={status} answerCount={answerCount} onPress={goToChallenge} />
-          <Text preset="secondary" colour="textMuted">
-            {status === 'inProgress'
-              ? 'Your answers so far are kept. Finish before midnight for it to count.'
-              : 'A new mix of topics every day. You get one go, and you can pause until midnight.'}
-          </Text>
-        </>
-      }
-      second={
-        <>
-          <Card>
-            {!isPresenting && <StreakSummary />}
-            <WeekCalendar />
-          </Card>
-          <ListCard>
-            <ListRow
-              title="Daily reminder"
-              subtitle={reminderOn ? `On, at ${reminderTime}` : 'Off. Set one in Settings'}
-              leading={<IconTile icon="bell-outline" />}
-              onPress={() => navigation.navigate('Settings')}
-            />
-          </ListCard>
-        </>
-      }
-    />
+    <>
+      <ChallengeCard status={status} answerCount={answerCount} onPress={goToChallenge} />
+      <Text preset="secondary" colour="textMuted">
+        {status === 'inProgress'
+          ? 'Your answers so far are kept. Finish before midnight for it to count.'
+          : 'A new mix of topics every day. You get one go, and you can pause until midnight.'}
+      </Text>
+
+      <Card>
+        {!isPresenting && <StreakSummary />}
+        <WeekCalendar />
+      </Card>
+      <ListCard>
+        <ListRow
+          title="Daily reminder"
+          subtitle={reminderOn ? `On, at ${reminderTime}` : 'Off. Set one in Settings'}
+          leading={<IconTile icon="bell-outline" />}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </ListCard>
+    </>
   );
 }

@@ -19,7 +19,7 @@ export function StreakSummary(): ReactElement {
       <Stack fills>
         <Text role="heading" aria-level={2} preset="heading">{`${streak} day streak`}</Text>
         <Text preset="secondary" colour="textMuted">
-          {streak > 0 ? 'Finish today’s to keep it going' : 'Finish today’s to start one'}
+          {streak > 0 ? 'Finish today’s to keep it' : 'Finish today’s to start one'}
         </Text>
       </Stack>
     </Row>
