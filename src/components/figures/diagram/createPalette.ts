@@ -4,12 +4,13 @@ import type { DrawingColour, MaterialColour } from '../../../types/drawings';
 /** Light enough for `ink` symbols, apart from `carbon` and `rust`, and distinct on both cards. */
 const LIGHT_MATERIALS: Record<MaterialColour, string> = {
   glass: '#F3F9FA',
-  water: '#BEE3F7',
+  // Any colourless liquid. It is nearly grey, because blue means a copper(II) solution.
+  water: '#D2E2E6',
   steel: '#BCC8C8',
   carbon: '#44524F',
   ink: '#10241F',
   white: '#FFFFFF',
-  milk: '#E3E6E1',
+  milk: '#F2EDDF',
   wood: '#E3C08D',
   copper: '#D98A5B',
   rust: '#A8481C',
@@ -27,10 +28,11 @@ const LIGHT_MATERIALS: Record<MaterialColour, string> = {
 const DARK_MATERIALS: Record<MaterialColour, string> = {
   ...LIGHT_MATERIALS,
   glass: '#1D3230',
-  water: '#27566E',
+  water: '#3A5356',
   steel: '#8C9E9B',
   carbon: '#4E5E5A',
   white: '#EDF4EE',
+  milk: '#E3E6E1',
   rust: '#C65D2A',
   cream: '#E3D69A',
 };
