@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { Text as SvgText } from 'react-native-svg';
 import { LINE_HEIGHT_RATIO } from '../../helpers/figures/labels';
+import { HALF_CAP_HEIGHT_EM } from '../../helpers/figures/measureText';
 import type { Colours } from '../../theme/colours';
 import { FONTS } from '../../theme/typography';
 import type { Label } from '../../types/scene';
 
-/** The baseline is computed from the cap height, because `alignmentBaseline` differs by platform. */
-const HALF_CAP_HEIGHT_EM = 0.364;
 const ALIGNMENT_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
 
 export function SceneLabel({ label, colours }: { label: Label; colours: Colours }): ReactElement {

@@ -1,9 +1,7 @@
 import type { DrawingColour, Pair, TextShape } from '../../types/drawings';
+import { HALF_CAP_HEIGHT_EM } from '../figures/measureText';
 
 export const MIN_FONT_SIZE = 12;
-
-/** Half the font's cap height in ems. The platforms disagree on `alignmentBaseline`. */
-const BASELINE_OFFSET_EM = 0.36;
 
 /** A semi-bold line of text centred on the given point. */
 export function createTextLine(
@@ -12,7 +10,7 @@ export function createTextLine(
   fontSize: number,
   colour: DrawingColour,
 ): TextShape {
-  const baseline = y + fontSize * BASELINE_OFFSET_EM;
+  const baseline = y + fontSize * HALF_CAP_HEIGHT_EM;
   return {
     kind: 'text',
     text,

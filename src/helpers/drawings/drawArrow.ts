@@ -3,7 +3,7 @@ import {
   createPath,
   formatPoint,
   measureDistance,
-  moveTowards,
+  getPointTowards,
   parsePoints,
   traceRoundedLine,
 } from './pathData';
@@ -16,8 +16,8 @@ function traceWave(start: Pair, end: Pair): string {
     { length: Math.floor(measureDistance(start, end) / HALF_WAVELENGTH) },
     (_, index) => {
       const offset = index % 2 === 0 ? WAVE_CONTROL_OFFSET : -WAVE_CONTROL_OFFSET;
-      const control = moveTowards(start, end, (index + 0.5) * HALF_WAVELENGTH, offset);
-      const node = moveTowards(start, end, (index + 1) * HALF_WAVELENGTH);
+      const control = getPointTowards(start, end, (index + 0.5) * HALF_WAVELENGTH, offset);
+      const node = getPointTowards(start, end, (index + 1) * HALF_WAVELENGTH);
       return `Q${formatPoint(control)} ${formatPoint(node)}`;
     },
   );
@@ -33,13 +33,13 @@ export function drawArrow({ points, colour, style }: DrawingPartOfKind<'arrow'>)
   }
   const strokeWidth = style === 'bold' ? 3.4 : 1.8;
   const headLength = 3 + strokeWidth * 2;
-  const neck = moveTowards(tip, previous, headLength - 1);
+  const neck = getPointTowards(tip, previous, headLength - 1);
   const shaft =
     style === 'wavy'
       ? traceWave(previous, neck)
       : traceRoundedLine([...route.slice(0, -1), neck], style === 'curved' ? Infinity : 6);
   const barbs = [0.55, -0.55].map(ratio =>
-    moveTowards(tip, previous, headLength, headLength * ratio),
+    getPointTowards(tip, previous, headLength, headLength * ratio),
   );
   return [
     createPath(shaft, { stroke: colour, strokeWidth }),

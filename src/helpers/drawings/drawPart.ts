@@ -30,7 +30,10 @@ const EQUIPMENT_DRAWERS = {
   powerSupply: drawPowerSupply,
 };
 
-function placeShapes(shapes: PathShape[], placement: { at: Pair; rotation?: number }): PathShape[] {
+function transformShapes(
+  shapes: PathShape[],
+  placement: { at: Pair; rotation?: number },
+): PathShape[] {
   const transform = `translate(${placement.at.join(' ')}) rotate(${placement.rotation ?? 0})`;
   return shapes.map(shape => ({ ...shape, transform }));
 }
@@ -62,15 +65,15 @@ export function drawPart(part: DrawingPart): Shape[] {
     case 'tubing':
       return drawTubing(traceRoundedLine(parsePoints(part.points), 8));
     case 'flame':
-      return placeShapes(drawFlame(part.size, part.colour), part);
+      return transformShapes(drawFlame(part.size, part.colour), part);
     case 'beaker':
     case 'conicalFlask':
     case 'roundFlask':
     case 'testTube':
     case 'cylinder':
     case 'basin':
-      return placeShapes(drawVessel(part), part);
+      return transformShapes(drawVessel(part), part);
     default:
-      return placeShapes(EQUIPMENT_DRAWERS[part.kind](part.size), part);
+      return transformShapes(EQUIPMENT_DRAWERS[part.kind](part.size), part);
   }
 }

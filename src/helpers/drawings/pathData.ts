@@ -20,7 +20,7 @@ export function measureDistance(start: Pair, end: Pair): number {
 }
 
 /** The point `distance` from `start` towards `end`, moved `offset` clockwise of that direction. */
-export function moveTowards(start: Pair, end: Pair, distance: number, offset = 0): Pair {
+export function getPointTowards(start: Pair, end: Pair, distance: number, offset = 0): Pair {
   const length = measureDistance(start, end);
   const unitX = (end[0] - start[0]) / length;
   const unitY = (end[1] - start[1]) / length;
@@ -60,7 +60,7 @@ export function traceRoundedLine(points: Pair[], maxRadius: number): string {
       // A segment between two corners is shared by both of their curves.
       const share = neighbour === points[0] || neighbour === points[points.length - 1] ? 1 : 0.5;
       const radius = Math.min(maxRadius, measureDistance(point, neighbour) * share);
-      return formatPoint(moveTowards(point, neighbour, radius));
+      return formatPoint(getPointTowards(point, neighbour, radius));
     });
     return `L${entry}Q${formatPoint(point)} ${exit}`;
   });

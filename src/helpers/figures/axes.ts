@@ -33,7 +33,7 @@ export function listTicks({ min, max, step }: Axis): Tick[] {
 }
 
 /** Keeps every nth label, for the smallest n at which none overlap. */
-export function thinLabels(labels: Label[]): Label[] {
+export function decimateLabels(labels: Label[]): Label[] {
   for (let stride = 1; stride < labels.length; stride += 1) {
     const keptLabels = labels.filter((_, index) => index % stride === 0);
     const hasOverlap = keptLabels.some((label, index) => {
@@ -74,29 +74,29 @@ export function layOutVerticalAxis(
   axis: Axis,
   { minLeft = 0, right }: { minLeft?: number; right: number },
   height: number,
-): Layer & { plot: Box; toY: Scale } {
+): Layer & { plot: Box; scaleY: Scale } {
   const ticks = listTicks(axis);
   const title = rotateLabel(createLabel(axis.label, MUTED_STYLE, height));
   const tickWidth = Math.max(0, ...ticks.map(({ label }) => label.width + TICK_LABEL_GAP));
   const x = Math.max(title.width + 5 + tickWidth, minLeft);
   const bottom = TOP_MARGIN + height;
-  const toY = createScale([axis.min, axis.max], [bottom, TOP_MARGIN]);
+  const scaleY = createScale([axis.min, axis.max], [bottom, TOP_MARGIN]);
   const tickLabels = ticks.map(({ value, label }) =>
-    anchorLabel(label, 'right', { x: x - TICK_LABEL_GAP, y: toY(value) }),
+    anchorLabel(label, 'right', { x: x - TICK_LABEL_GAP, y: scaleY(value) }),
   );
   return {
     plot: { x, y: TOP_MARGIN, width: right - x, height },
-    toY,
+    scaleY,
     shapes: [
       ...createGrid(
-        ticks.map(({ value }) => toY(value)),
+        ticks.map(({ value }) => scaleY(value)),
         y => traceHorizontal(y, x, right),
       ),
       { path: traceVertical(x, TOP_MARGIN, bottom), stroke: 'textMuted', strokeWidth: 1.5 },
     ],
     labels: [
       anchorLabel(title, 'centre', { x: title.width / 2, y: TOP_MARGIN + height / 2 }),
-      ...thinLabels(tickLabels),
+      ...decimateLabels(tickLabels),
     ],
   };
 }
@@ -105,23 +105,23 @@ export function layOutVerticalAxis(
 export function layOutHorizontalAxis(
   axis: Axis,
   plot: Box,
-): Layer & { bottom: number; toX: Scale } {
+): Layer & { bottom: number; scaleX: Scale } {
   const ticks = listTicks(axis);
   const y = plot.y + plot.height;
-  const toX = createScale([axis.min, axis.max], [plot.x, plot.x + plot.width]);
+  const scaleX = createScale([axis.min, axis.max], [plot.x, plot.x + plot.width]);
   const tickLabels = ticks.map(({ value, label }) =>
-    anchorLabel(label, 'top', { x: toX(value), y: y + 8 }),
+    anchorLabel(label, 'top', { x: scaleX(value), y: y + 8 }),
   );
   const title = anchorLabel(createLabel(axis.label, MUTED_STYLE, plot.width), 'top', {
     x: plot.x + plot.width / 2,
     y: y + (ticks.length > 0 ? 25 : 8),
   });
   return {
-    toX,
+    scaleX,
     bottom: title.y + title.height,
     shapes: [
       ...createGrid(
-        ticks.map(({ value }) => toX(value)),
+        ticks.map(({ value }) => scaleX(value)),
         x => traceVertical(x, plot.y, y + 4),
       ),
       {
@@ -130,6 +130,6 @@ export function layOutHorizontalAxis(
         strokeWidth: 1.5,
       },
     ],
-    labels: [...thinLabels(tickLabels), title],
+    labels: [...decimateLabels(tickLabels), title],
   };
 }

@@ -71,20 +71,20 @@ export function createStructureTile(
   const columnPositions = listColumnPositions(structure, size);
   const halfAtomHeight = size.fontSize * 0.4 + BOND_GAP + 1;
   const rowPitch = halfAtomHeight * 2 + size.bondLength;
-  const toPoint = ({ row, column }: GridPosition): Point => ({
+  const getPoint = ({ row, column }: GridPosition): Point => ({
     x: columnPositions[column] ?? 0,
     y: row * rowPitch,
   });
   const getAtomBox = (atom: StructureAtom): Box => {
     const { left, right } = measureAtom(atom, size.fontSize);
-    const { x, y } = toPoint(atom);
+    const { x, y } = getPoint(atom);
     return { x: x - left, y: y - size.fontSize / 2, width: left + right, height: size.fontSize };
   };
   const body = getBoundingBox(atoms.map(getAtomBox));
 
   /** A bond to an empty position extends past the atoms, and so through any brackets. */
   const getBondBox = ({ start, end }: StructureBond): Box => {
-    const [from, to] = [toPoint(start), toPoint(end)];
+    const [from, to] = [getPoint(start), getPoint(end)];
     if (start.row !== end.row) {
       return { x: from.x, y: from.y + halfAtomHeight, width: 0, height: size.bondLength };
     }
@@ -118,7 +118,7 @@ export function createStructureTile(
       const { x, width } = getAtomBox(atom);
       return anchorLabel(createLabel(atom.text, style), 'centre', {
         x: x + width / 2,
-        y: toPoint(atom).y,
+        y: getPoint(atom).y,
       });
     });
   const layer = mergeLayers([

@@ -45,7 +45,7 @@ function getZone(arrow: Arrow, arrows: Arrow[]): Zone {
 export function positionArrows(
   arrows: Arrow[],
   heights: LevelHeights,
-  toX: Scale,
+  scaleX: Scale,
 ): { arrows: PositionedArrow[]; guides: Point[][] } {
   const fractions = arrows.map(arrow => {
     const zone = getZone(arrow, arrows);
@@ -64,7 +64,7 @@ export function positionArrows(
   ];
   return {
     arrows: arrows.map(({ from, to, label }, index) => {
-      const x = toX(fractions[index] ?? 0);
+      const x = scaleX(fractions[index] ?? 0);
       // The head stops short of the curve, whose stroke would hide its tip.
       const length = heights[to] - heights[from];
       const endY = heights[to] - (Math.abs(length) > 10 ? Math.sign(length) * 2.5 : 0);
@@ -77,7 +77,7 @@ export function positionArrows(
         return [];
       }
       const span = [Math.min(origin, ...ends) - 0.02, Math.max(origin, ...ends) + 0.02];
-      return [span.map(fraction => ({ x: toX(fraction), y: heights[level] }))];
+      return [span.map(fraction => ({ x: scaleX(fraction), y: heights[level] }))];
     }),
   };
 }

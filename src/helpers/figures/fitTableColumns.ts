@@ -2,7 +2,7 @@ import { sumValues } from './geometry';
 import { measureLongestWord, measureText } from './measureText';
 
 /** Shares spare width equally. A column stops at its target, which leaves more for the others. */
-function growColumns(widths: number[], targets: number[], totalWidth: number): number[] {
+function expandColumns(widths: number[], targets: number[], totalWidth: number): number[] {
   const shortfalls = widths.map((width, index) => Math.max(0, (targets[index] ?? 0) - width));
   let spareWidth = Math.max(0, totalWidth - sumValues(widths));
   let maxGrowth = 0;
@@ -40,7 +40,7 @@ export function fitTableColumns(
     columns.map(() => width),
   ];
   for (const targets of targetLists) {
-    widths = growColumns(widths, targets, width);
+    widths = expandColumns(widths, targets, width);
   }
   return widths;
 }

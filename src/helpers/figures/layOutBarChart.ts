@@ -21,18 +21,18 @@ function clampToAxis(value: number, { valueAxis }: BarChart): number {
 /** Returns undefined if a word of a label is wider than its column. */
 function layOutColumns(figure: BarChart, width: number): Scene | undefined {
   const axis = layOutVerticalAxis(figure.valueAxis, { right: width - 1 }, getPlotHeight(width));
-  const { plot, toY } = axis;
+  const { plot, scaleY } = axis;
   const slotWidth = plot.width / figure.bars.length;
   const labelWidth = slotWidth - 3;
   if (figure.bars.some(({ label }) => measureLongestWord(label, BOLD_STYLE) > labelWidth)) {
     return undefined;
   }
   const barWidth = Math.min(slotWidth * 0.62, MAX_COLUMN_WIDTH);
-  const baselineY = toY(clampToAxis(0, figure));
+  const baselineY = scaleY(clampToAxis(0, figure));
   const labelY = plot.y + plot.height + 8;
   const getCentreX = (index: number): number => plot.x + slotWidth * (index + 0.5);
   const barPaths = figure.bars.map(({ value }, index) => {
-    const y = toY(clampToAxis(value, figure));
+    const y = scaleY(clampToAxis(value, figure));
     const x = getCentreX(index) - barWidth / 2;
     const height = Math.abs(y - baselineY);
     return traceBox({ x, y: Math.min(y, baselineY), width: barWidth, height }, CORNER_RADIUS);
@@ -67,10 +67,10 @@ function layOutRows(figure: BarChart, width: number): Scene {
   const x = Math.max(margin, ...names.map(name => name.width + LABEL_GAP));
   const plot = { x, y: 1, width: width - x - margin, height: rowHeight * names.length };
   const axis = layOutHorizontalAxis(figure.valueAxis, plot);
-  const baselineX = axis.toX(clampToAxis(0, figure));
+  const baselineX = axis.scaleX(clampToAxis(0, figure));
   const getCentreY = (index: number): number => plot.y + rowHeight * (index + 0.5);
   const barPaths = figure.bars.map(({ value }, index) => {
-    const endX = axis.toX(clampToAxis(value, figure));
+    const endX = axis.scaleX(clampToAxis(value, figure));
     const bar = {
       x: Math.min(endX, baselineX),
       y: getCentreY(index) - ROW_BAR_HEIGHT / 2,

@@ -30,21 +30,21 @@ function drawBurette(volumeCm3: number): Scene {
     0,
     BURETTE_CAPACITY_CM3 - VISIBLE_RANGE_CM3,
   );
-  const toY = createScale(
+  const scaleY = createScale(
     [firstCm3, firstCm3 + VISIBLE_RANGE_CM3],
     [END_MARGIN, TUBE_HEIGHT - END_MARGIN],
   );
-  const edgeY = toY(volumeCm3) - MENISCUS_DEPTH;
+  const edgeY = scaleY(volumeCm3) - MENISCUS_DEPTH;
   // A quadratic curve reaches half of the way to its control point.
   const meniscus = `M0 ${edgeY}Q${TUBE_WIDTH / 2} ${edgeY + MENISCUS_DEPTH * 2} ${TUBE_WIDTH} ${edgeY}`;
   const graduations = listIndexes(VISIBLE_RANGE_CM3 * DIVISIONS_PER_CM3 + 1).map(index =>
-    traceHorizontal(toY(firstCm3 + index / DIVISIONS_PER_CM3), 0, getGraduationLength(index)),
+    traceHorizontal(scaleY(firstCm3 + index / DIVISIONS_PER_CM3), 0, getGraduationLength(index)),
   );
   const walls = [0, TUBE_WIDTH].map(x => traceVertical(x, 1, TUBE_HEIGHT));
   const labels = listIndexes(VISIBLE_RANGE_CM3 + 1).map(index =>
     anchorLabel(createLabel(String(firstCm3 + index), { ...BOLD_STYLE, fontSize: 14 }), 'right', {
       x: -6,
-      y: toY(firstCm3 + index),
+      y: scaleY(firstCm3 + index),
     }),
   );
   return cropLayer(

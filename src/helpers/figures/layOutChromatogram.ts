@@ -1,6 +1,6 @@
 import type { FigureOfKind } from '../../types/figures';
 import type { Layer, Scene, Shape } from '../../types/scene';
-import { thinLabels } from './axes';
+import { decimateLabels } from './axes';
 import { createScale, listIndexes, type Scale } from './geometry';
 import { anchorLabel, BOLD_STYLE, createLabel, MUTED_STYLE } from './labels';
 import { mergeLayers, stackScenes } from './layers';
@@ -26,43 +26,47 @@ const MAX_RULER_LENGTH_CM = 100;
 type Chromatogram = FigureOfKind<'chromatogram'>;
 
 /** The ruler's zero is on the start line. It shows millimetres only if they can be told apart. */
-function drawRuler(lengthCm: number, toY: Scale): Layer {
+function drawRuler(lengthCm: number, scaleY: Scale): Layer {
   const x = RULER_WIDTH - 6;
-  const stepMm = [1, 5].find(mm => toY(0) - toY(mm / 10) >= MIN_GRADUATION_SPACING) ?? 10;
+  const stepMm = [1, 5].find(mm => scaleY(0) - scaleY(mm / 10) >= MIN_GRADUATION_SPACING) ?? 10;
   const graduations = listIndexes((lengthCm * 10) / stepMm + 1).map(index => {
     const distanceMm = index * stepMm;
     const length = 5 + (distanceMm % 5 === 0 ? 4 : 0) + (distanceMm % 10 === 0 ? 4 : 0);
-    return traceHorizontal(toY(distanceMm / 10), x - length, x);
+    return traceHorizontal(scaleY(distanceMm / 10), x - length, x);
   });
   const numbers = listIndexes(lengthCm + 1).map(distanceCm =>
     anchorLabel(createLabel(String(distanceCm), MUTED_STYLE), 'right', {
       x: RULER_WIDTH / 2 - 1,
-      y: toY(distanceCm),
+      y: scaleY(distanceCm),
     }),
   );
   return {
     shapes: [
       {
-        path: graduations.join('') + traceVertical(x, toY(0), toY(lengthCm)),
+        path: graduations.join('') + traceVertical(x, scaleY(0), scaleY(lengthCm)),
         stroke: 'textMuted',
         strokeWidth: 0.75,
       },
     ],
     labels: [
-      ...thinLabels(numbers),
+      ...decimateLabels(numbers),
       anchorLabel(createLabel('cm', MUTED_STYLE), 'right', { x, y: TOP_Y - 17 }),
     ],
   };
 }
 
 /** With a ruler, a dotted line joins it to the centre of each spot. */
-function drawSpots({ lanes, hasRuler }: Chromatogram, toX: Scale, toY: Scale): Shape[] {
+function drawSpots({ lanes, hasRuler }: Chromatogram, scaleX: Scale, scaleY: Scale): Shape[] {
   const spots = lanes.flatMap((lane, index) =>
-    lane.spots.map(({ distanceCm, colour }) => ({ x: toX(index), y: toY(distanceCm), colour })),
+    lane.spots.map(({ distanceCm, colour }) => ({
+      x: scaleX(index),
+      y: scaleY(distanceCm),
+      colour,
+    })),
   );
   const colours = [...new Set(spots.map(spot => spot.colour))];
   const measuredSpots = hasRuler ? spots : [];
-  const origins = lanes.map((_, index) => traceCross({ x: toX(index), y: START_LINE_Y }, 4));
+  const origins = lanes.map((_, index) => traceCross({ x: scaleX(index), y: START_LINE_Y }, 4));
   return [
     { path: origins.join(''), stroke: 'textMuted', strokeWidth: 1.25 },
     {
@@ -76,8 +80,10 @@ function drawSpots({ lanes, hasRuler }: Chromatogram, toX: Scale, toY: Scale): S
         .map(spot => traceEllipse(spot, 9, 6.5))
         .join(''),
       fill: { substance },
-      stroke: 'inputBorder',
-      strokeWidth: 0.75,
+      // Black is almost the colour of the dark card, so only its outline can mark the spot.
+      ...(substance === 'black'
+        ? { stroke: 'text', strokeWidth: 1.5 }
+        : { stroke: 'inputBorder', strokeWidth: 0.75 }),
     })),
     { path: measuredSpots.map(spot => traceCircle(spot, 1.25)).join(''), fill: 'surface' },
   ];
@@ -91,10 +97,10 @@ export function layOutChromatogram(figure: Chromatogram, maxWidth: number): Scen
   const paper = { x: left, y: 1, width: width - left - 1, height: PAPER_HEIGHT };
   const right = left + paper.width;
   const lengthCm = hasRuler ? Math.ceil(solventFrontCm) : solventFrontCm;
-  const toY = createScale([0, lengthCm], [START_LINE_Y, TOP_Y]);
-  const frontY = toY(solventFrontCm);
+  const scaleY = createScale([0, lengthCm], [START_LINE_Y, TOP_Y]);
+  const frontY = scaleY(solventFrontCm);
   const laneWidth = paper.width / lanes.length;
-  const toX: Scale = laneIndex => left + laneWidth * (laneIndex + 0.5);
+  const scaleX: Scale = laneIndex => left + laneWidth * (laneIndex + 0.5);
   const isNumbered = lanes.some(
     ({ label }) => measureLongestWord(label, BOLD_STYLE) > laneWidth - 2,
   );
@@ -103,7 +109,7 @@ export function layOutChromatogram(figure: Chromatogram, maxWidth: number): Scen
     anchorLabel(
       createLabel(isNumbered ? `(${index + 1})` : label, BOLD_STYLE, laneWidth - 2),
       'top',
-      { x: toX(index), y: laneLabelY },
+      { x: scaleX(index), y: laneLabelY },
     ),
   );
   const sheet: Layer = {
@@ -121,7 +127,7 @@ export function layOutChromatogram(figure: Chromatogram, maxWidth: number): Scen
         dash: [5, 4],
       },
       { path: traceHorizontal(START_LINE_Y, left, right), stroke: 'textMuted', strokeWidth: 1.25 },
-      ...drawSpots(figure, toX, toY),
+      ...drawSpots(figure, scaleX, scaleY),
     ],
     labels: [
       anchorLabel(createLabel('Solvent front', { ...MUTED_STYLE, colour: 'blue' }), 'right', {
@@ -137,7 +143,7 @@ export function layOutChromatogram(figure: Chromatogram, maxWidth: number): Scen
   };
   const picture = {
     ...mergeLayers(
-      hasRuler ? [sheet, drawRuler(Math.min(lengthCm, MAX_RULER_LENGTH_CM), toY)] : [sheet],
+      hasRuler ? [sheet, drawRuler(Math.min(lengthCm, MAX_RULER_LENGTH_CM), scaleY)] : [sheet],
     ),
     width,
     height: laneLabelY + Math.max(0, ...laneLabels.map(label => label.height)),

@@ -99,12 +99,12 @@ export function layOutLineGraph(figure: FigureOfKind<'lineGraph'>, width: number
   const yAxis = layOutVerticalAxis(figure.yAxis, span, getPlotHeight(width));
   const { plot } = yAxis;
   const xAxis = layOutHorizontalAxis(figure.xAxis, plot);
-  const toPoint = (x: number, y: number): Point => ({ x: xAxis.toX(x), y: yAxis.toY(y) });
+  const getPoint = (x: number, y: number): Point => ({ x: xAxis.scaleX(x), y: yAxis.scaleY(y) });
   const allSeries = figure.series.map(series => ({
     ...series,
     ...traceSeries(
       series.style,
-      series.points.map(([x, y]) => toPoint(x, y)),
+      series.points.map(([x, y]) => getPoint(x, y)),
     ),
     pen: getSeriesStroke(series, figure.series),
   }));
@@ -116,7 +116,7 @@ export function layOutLineGraph(figure: FigureOfKind<'lineGraph'>, width: number
     legendEntries: [],
   };
   for (const { x, y, text } of figure.annotations ?? []) {
-    addLabelNear(text, BOLD_STYLE, toPoint(x, y), placement);
+    addLabelNear(text, BOLD_STYLE, getPoint(x, y), placement);
   }
   const isDirectlyLabelled = addSeriesLabels(allSeries, placement);
   // Text calls a guide "the dashed line", so other lines are solid unless a legend needs dashes.

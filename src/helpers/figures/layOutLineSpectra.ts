@@ -49,7 +49,7 @@ export function layOutLineSpectra({ spectra }: FigureOfKind<'lineSpectra'>, widt
     for (const wavelengthNm of wavelengthsNm) {
       const colour = getSpectralColour(wavelengthNm);
       const path = traceVertical(
-        axis.toX(wavelengthNm),
+        axis.scaleX(wavelengthNm),
         getCentreY(index) - halfLength,
         getCentreY(index) + halfLength,
       );

@@ -70,7 +70,7 @@ function drawMarkers(markers: Marker[], side: 'above' | 'below', width: number):
 /** More than two markers alternate above and below the strip. */
 export function layOutPhScale(figure: FigureOfKind<'phScale'>, width: number): Scene {
   const cellWidth = width / (MAX_PH + 1);
-  const toX = (pH: number): number => (clampValue(pH, 0, MAX_PH) + 0.5) * cellWidth;
+  const scaleX = (pH: number): number => (clampValue(pH, 0, MAX_PH) + 0.5) * cellWidth;
   const strip: Layer = {
     shapes: listIndexes(MAX_PH + 1).map(pH => ({
       path: traceBox(
@@ -82,11 +82,11 @@ export function layOutPhScale(figure: FigureOfKind<'phScale'>, width: number): S
     labels: listIndexes(MAX_PH + 1).map(pH => {
       const colour = pH >= LIGHT_PH_RANGE.min && pH <= LIGHT_PH_RANGE.max ? 'onAccent' : 'onHero';
       const label = createLabel(String(pH), { ...BOLD_STYLE, isBold: false, colour });
-      return anchorLabel(label, 'centre', { x: toX(pH), y: STRIP_HEIGHT / 2 });
+      return anchorLabel(label, 'centre', { x: scaleX(pH), y: STRIP_HEIGHT / 2 });
     }),
   };
   const markers = figure.markers
-    .map(({ pH, label }) => ({ x: toX(pH), text: label }))
+    .map(({ pH, label }) => ({ x: scaleX(pH), text: label }))
     .sort((first, second) => first.x - second.x);
   const isBelow = (index: number): boolean => markers.length > 2 && index % 2 === 1;
   const layer = mergeLayers([

@@ -33,17 +33,17 @@ function createSketchAxis(figure: Profile): Axis {
   return { label: 'Energy', min: lowest - range * 0.3, max: highest + range * 0.06 };
 }
 
-function sampleProfile(toX: Scale, heights: LevelHeights, peakY: number): Point[] {
+function sampleProfile(scaleX: Scale, heights: LevelHeights, peakY: number): Point[] {
   const sampleSide = (levelY: number, footProgress: number, endProgress: number): Point[] => [
     ...listIndexes(HUMP_SAMPLE_COUNT + 1).map(index => {
       const fraction = index / HUMP_SAMPLE_COUNT;
       const drop = (1 - Math.cos(Math.PI * fraction ** HUMP_ROUNDNESS)) / 2;
       return {
-        x: toX(PROFILE_X.peak + (footProgress - PROFILE_X.peak) * fraction),
+        x: scaleX(PROFILE_X.peak + (footProgress - PROFILE_X.peak) * fraction),
         y: peakY + (levelY - peakY) * drop,
       };
     }),
-    { x: toX(endProgress), y: levelY },
+    { x: scaleX(endProgress), y: levelY },
   ];
   return [
     ...sampleSide(heights.reactants, PROFILE_X.reactantsEnd, 0).reverse(),
@@ -81,21 +81,21 @@ export function layOutReactionProfile(figure: Profile, width: number): Scene {
     { right: width - 2 },
     getPlotHeight(width) + EXTRA_PLOT_HEIGHT,
   );
-  const { plot, toY } = yAxis;
+  const { plot, scaleY } = yAxis;
   const xAxis = layOutHorizontalAxis(PROGRESS_AXIS, plot);
   const heights: LevelHeights = {
-    zero: toY(figure.energyAxis ? clampValue(0, axis.min, axis.max) : axis.min),
-    reactants: toY(figure.reactantsEnergy),
-    products: toY(figure.productsEnergy),
-    peak: toY(figure.peakEnergy),
-    catalysedPeak: toY(figure.catalysedPeakEnergy ?? figure.peakEnergy),
+    zero: scaleY(figure.energyAxis ? clampValue(0, axis.min, axis.max) : axis.min),
+    reactants: scaleY(figure.reactantsEnergy),
+    products: scaleY(figure.productsEnergy),
+    peak: scaleY(figure.peakEnergy),
+    catalysedPeak: scaleY(figure.catalysedPeakEnergy ?? figure.peakEnergy),
   };
-  const curve = sampleProfile(xAxis.toX, heights, heights.peak);
+  const curve = sampleProfile(xAxis.scaleX, heights, heights.peak);
   const catalysedCurve =
     figure.catalysedPeakEnergy === undefined
       ? []
-      : sampleProfile(xAxis.toX, heights, heights.catalysedPeak);
-  const { arrows, guides } = positionArrows(figure.arrows, heights, xAxis.toX);
+      : sampleProfile(xAxis.scaleX, heights, heights.catalysedPeak);
+  const { arrows, guides } = positionArrows(figure.arrows, heights, xAxis.scaleX);
 
   const placement: Placement = {
     bounds: { x: plot.x + 3, y: 0, width: width - plot.x - 3, height: plot.y + plot.height - 2 },
@@ -109,8 +109,8 @@ export function layOutReactionProfile(figure: Profile, width: number): Scene {
     labels: [],
     legendEntries: [],
   };
-  const reactantsX = xAxis.toX(PROFILE_X.reactantsEnd / 2);
-  const productsX = xAxis.toX((PROFILE_X.productsStart + 1) / 2);
+  const reactantsX = xAxis.scaleX(PROFILE_X.reactantsEnd / 2);
+  const productsX = xAxis.scaleX((PROFILE_X.productsStart + 1) / 2);
   addLevelLabel(figure.reactantsLabel, { x: reactantsX, y: heights.reactants }, placement);
   addLevelLabel(figure.productsLabel, { x: productsX, y: heights.products }, placement);
   const leaders = arrows.flatMap(arrow => addArrowLabel(arrow, arrows, placement));

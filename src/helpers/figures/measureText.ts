@@ -20,6 +20,9 @@ const ADVANCES_EM = new Map(
   ),
 );
 
+/** The offset from a line's centre to its baseline. The platforms disagree on `alignmentBaseline`. */
+export const HALF_CAP_HEIGHT_EM = 0.364;
+
 type Font = { fontSize: number; isBold: boolean };
 
 /** Estimates the width of one line in Limewater Sans. SVG text cannot be measured before it is drawn. */
