@@ -1,5 +1,6 @@
 import { isLowerCaseLetter } from '../chemistry/characterClasses';
 import { normaliseTypedText } from '../numbers/normaliseTypedText';
+import { SUBSCRIPT_DIGITS, SUPERSCRIPT_DIGITS } from '../numbers/scriptDigits';
 import { SUBSTANCE_NAMES } from './substanceNames';
 
 /** `variants` are other forms of `text` that also count as a match. */
@@ -11,8 +12,8 @@ const PLURAL = /^[a-z]{2,}[a-rt-z]s$/;
 
 const PLAIN_CHARACTERS = new Map(
   [
-    ['₀₁₂₃₄₅₆₇₈₉ₙᵣ₊', '0123456789nr+'],
-    ['⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻', '0123456789+-'],
+    [`${SUBSCRIPT_DIGITS}ₙᵣ₊`, '0123456789nr+'],
+    [`${SUPERSCRIPT_DIGITS}⁺⁻`, '0123456789+-'],
     ['‘’“”–−', `''""--`],
     ['éâ', 'ea'],
   ].flatMap(([from = '', to = '']) =>

@@ -76,7 +76,7 @@ export const BOND_ENERGY_TEMPLATES = [
       const brokenTotal = sumBondEnergies(broken, energies);
       const madeTotal = sumBondEnergies(made, energies);
       const change = calculateEnergyChange(reaction, energies);
-      const countOnce = (counts: BondCount[]): BondCount[] =>
+      const setCountsToOne = (counts: BondCount[]): BondCount[] =>
         counts.map(({ bond }) => ({ bond, count: 1 }));
       return {
         context: ['The diagram shows the bonds in this reaction.', equationText],
@@ -98,7 +98,10 @@ export const BOND_ENERGY_TEMPLATES = [
             'You added the totals. Making bonds releases energy, so subtract it.',
           ],
           [
-            calculateEnergyChange({ broken: countOnce(broken), made: countOnce(made) }, energies),
+            calculateEnergyChange(
+              { broken: setCountsToOne(broken), made: setCountsToOne(made) },
+              energies,
+            ),
             'You counted each kind of bond once. Count every bond in every molecule.',
           ],
           [brokenTotal, 'That is the energy to break the bonds. Subtract the bonds made.'],

@@ -28,12 +28,18 @@ export const MASS_BALANCE_TEMPLATES = [
       const { equation, reactants, products } = random.pickItem(REACTIONS);
       // A multiple of 0.02 mol makes every mass exact to 2 decimal places.
       const reactionMoles = pickMultiple(random, [0.04, 0.3], 0.02);
-      const weighSpecies = (formula: SubstanceFormula): NamedMass => {
+      const calculateSpeciesMass = (formula: SubstanceFormula): NamedMass => {
         const { name, coefficient, relativeMass } = getSpecies(equation, formula);
         return { name, ...createMeasurement(reactionMoles * coefficient * relativeMass, 2) };
       };
-      const [first, second] = [weighSpecies(reactants[0]), weighSpecies(reactants[1])];
-      const [known, unknown] = [weighSpecies(products[0]), weighSpecies(products[1])];
+      const [first, second] = [
+        calculateSpeciesMass(reactants[0]),
+        calculateSpeciesMass(reactants[1]),
+      ];
+      const [known, unknown] = [
+        calculateSpeciesMass(products[0]),
+        calculateSpeciesMass(products[1]),
+      ];
       const total = createMeasurement(first.value + second.value, 2);
       return {
         context: [

@@ -1,7 +1,7 @@
+import { convertScriptDigits } from '../numbers/scriptDigits';
+
 const NOTATION_PATTERN = /[₀-₉ₙᵣ²³¹⁰⁴-⁹⁺⁻→⇌Δ≡]|\/mol|\((?:aq|[slg])\)|[A-Z][a-z]?[A-Z][a-z]/;
 const FORMULA_PATTERN = /\d*(?:[A-Z][a-z]?|[₀-₉ₙ₊()])+(?![a-z])[²³⁴⁺⁻]*/g;
-const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
-const SUBSCRIPTS = '₀₁₂₃₄₅₆₇₈₉';
 
 /** Applied in order, so a compound unit comes before its parts. */
 const PHRASES: [RegExp, string][] = [
@@ -25,10 +25,6 @@ const PHRASES: [RegExp, string][] = [
   [/≡/g, ' triple bond '],
 ];
 
-function convertDigits(text: string, digits: string): string {
-  return [...text].map(character => digits.indexOf(character)).join('');
-}
-
 /** Spells a formula symbol by symbol. Words and acronyms such as "In" and "XP" are left alone. */
 function spellFormula(text: string): string {
   if (!/[₀-₉ₙ⁺⁻]|^\d+[A-Z]|[a-z].*[A-Z]|[A-Z].*[A-Z][a-z]/.test(text)) {
@@ -36,7 +32,7 @@ function spellFormula(text: string): string {
   }
   return text
     .replace(/[A-Za-z]/g, letter => ` ${letter.toUpperCase()} `)
-    .replace(/[₀-₉]+/g, digits => ` ${convertDigits(digits, SUBSCRIPTS)} `)
+    .replace(/[₀-₉]+/g, digits => ` ${convertScriptDigits(digits)} `)
     .replace(/ₙ/g, ' n ')
     .replace(/₊/g, ' plus ')
     .trim();
@@ -55,9 +51,9 @@ export function getSpokenText(text: string): string | undefined {
     .replace(
       /\b10(⁻?)([⁰¹²³⁴-⁹]+)/g,
       (_, sign: string, digits: string) =>
-        `10 to the power ${sign ? 'minus ' : ''}${convertDigits(digits, SUPERSCRIPTS)}`,
+        `10 to the power ${sign ? 'minus ' : ''}${convertScriptDigits(digits)}`,
     )
-    .replace(/[⁰¹²³⁴-⁹]+/g, digits => ` ${convertDigits(digits, SUPERSCRIPTS)} `)
+    .replace(/[⁰¹²³⁴-⁹]+/g, digits => ` ${convertScriptDigits(digits)} `)
     .replace(/⁺/g, ' plus')
     .replace(/⁻/g, ' minus')
     .replace(/ +/g, ' ');

@@ -60,9 +60,9 @@ export function deriveTargetMoles(
   known: Species,
   target: Species,
 ): Derivation {
-  const calculate = (moles: number): number =>
+  const scaleMoles = (moles: number): number =>
     applyMoleRatio(moles, known.coefficient, target.coefficient);
-  const value = calculate(knownMoles.value);
+  const value = scaleMoles(knownMoles.value);
   const scaling = {
     ...createOperation(formatWorkingValue(knownMoles.value), '×', String(target.coefficient)),
     divisor: known.coefficient > 1 ? { text: String(known.coefficient) } : undefined,
@@ -78,7 +78,7 @@ export function deriveTargetMoles(
     steps: [...knownMoles.steps, step],
     anticipatedErrors: [
       ...mapAnticipatedErrors(deriveRatio(known, target), ratio => knownMoles.value * ratio),
-      ...mapAnticipatedErrors(knownMoles, calculate),
+      ...mapAnticipatedErrors(knownMoles, scaleMoles),
     ],
     conclusion: knownMoles.conclusion,
   };

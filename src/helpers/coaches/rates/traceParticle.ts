@@ -22,7 +22,7 @@ function findCrossings(
 }
 
 /** Intersects a ray with `box`, grown on every side by `margin` (the slab method). */
-function crossBox(
+function intersectBox(
   start: Point,
   direction: Point,
   { x, y, width, height }: Box,
@@ -36,11 +36,11 @@ function crossBox(
 
 function findNextHit(start: Point, direction: Point, pieces: readonly Box[]): Hit {
   const container = { x: 0, y: 0, width: BOX_WIDTH, height: BOX_HEIGHT };
-  const walls = crossBox(start, direction, container, -PARTICLE_RADIUS);
+  const walls = intersectBox(start, direction, container, -PARTICLE_RADIUS);
   const wallAxis = walls.x[1] < walls.y[1] ? 'x' : 'y';
   let hit: Hit = { distance: walls[wallAxis][1], axis: wallAxis, outcome: 'wall' };
   for (const piece of pieces) {
-    const crossings = crossBox(start, direction, piece, PARTICLE_RADIUS);
+    const crossings = intersectBox(start, direction, piece, PARTICLE_RADIUS);
     const axis = crossings.x[0] > crossings.y[0] ? 'x' : 'y';
     const [distance] = crossings[axis];
     const exitDistance = Math.min(crossings.x[1], crossings.y[1]);
