@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { createAnswer } from '../../dev/samples/playAttempt';
 import { CONTENT_FILES } from '../../src/content/contentFiles';
 import { createContent } from '../../src/content/createContent';
-import { getPlainText } from '../../src/helpers/notes/noteMarkup';
+import { getPlainText } from '../../src/helpers/notes/inlineMarkup';
 import { getSpokenText } from '../../src/helpers/text/getSpokenText';
 import type { Question } from '../../src/types/questions';
 

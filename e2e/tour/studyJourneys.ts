@@ -1,4 +1,4 @@
-import { listFencedBlocks } from '../../src/helpers/notes/noteMarkup';
+import { listFencedBlocks } from '../../src/helpers/notes/fencedBlocks';
 import { content } from '../support/previewActions';
 import type { Journey } from './journey';
 import {

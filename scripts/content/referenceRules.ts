@@ -1,4 +1,5 @@
-import { listFencedBlocks, listKeyTermIds } from '../../src/helpers/notes/noteMarkup';
+import { listFencedBlocks } from '../../src/helpers/notes/fencedBlocks';
+import { listKeyTermIds } from '../../src/helpers/notes/inlineMarkup';
 import type { ContentRule } from './contentRule';
 import type { TopicFiles } from './readContentFiles';
 

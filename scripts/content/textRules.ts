@@ -4,7 +4,7 @@ import {
   parseSampleAnswer,
   parseWordingPair,
 } from '../../src/helpers/notes/examSkillBlocks';
-import { listFencedBlocks } from '../../src/helpers/notes/noteMarkup';
+import { listFencedBlocks } from '../../src/helpers/notes/fencedBlocks';
 import { listEntities, listStrings, type ContentRule } from './contentRule';
 
 const BODY_FONT = openSync('assets/fonts/LimewaterSans-Regular.ttf') as Font;

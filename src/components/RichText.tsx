@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
-import { getPlainText, parseSpans } from '../helpers/notes/noteMarkup';
+import { getPlainText, parseSpans } from '../helpers/notes/inlineMarkup';
 import { getSpokenText } from '../helpers/text/getSpokenText';
 import { preventAwkwardBreaks } from '../helpers/text/preventAwkwardBreaks';
 import { useTheme } from '../theme/theme';

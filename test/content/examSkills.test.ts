@@ -5,7 +5,7 @@ import {
   readTopics,
 } from '../../scripts/content/readContentFiles';
 import { parseDefinitions, parseSampleAnswer } from '../../src/helpers/notes/examSkillBlocks';
-import { listFencedBlocks } from '../../src/helpers/notes/noteMarkup';
+import { listFencedBlocks } from '../../src/helpers/notes/fencedBlocks';
 import { getLevelOfMark } from '../../src/helpers/written/markLevels';
 
 const allFiles = readTopics().map(readTopicFiles);

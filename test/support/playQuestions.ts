@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createAnswer } from '../../dev/samples/playAttempt';
-import { getPlainText } from '../../src/helpers/notes/noteMarkup';
+import { getPlainText } from '../../src/helpers/notes/inlineMarkup';
 import { getSpokenText } from '../../src/helpers/text/getSpokenText';
 import { content } from './content';
 import { pressControl, typeText } from './renderApp';

@@ -1,6 +1,7 @@
 import type { CourseLevel } from '../../types/course';
 import type { Note } from '../../types/notes';
-import { getPlainText, removeFencedBlocks } from './noteMarkup';
+import { removeFencedBlocks } from './fencedBlocks';
+import { getPlainText } from './inlineMarkup';
 
 /** Study text with formulae is read slowly. */
 const CHARACTERS_PER_MINUTE = 650;

@@ -5,7 +5,7 @@ import { Marker } from '../../components/Marker';
 import { RichText } from '../../components/RichText';
 import { Stack } from '../../components/Stack';
 import { TactilePressable } from '../../components/TactilePressable';
-import { getPlainText } from '../../helpers/notes/noteMarkup';
+import { getPlainText } from '../../helpers/notes/inlineMarkup';
 import { getSpokenText } from '../../helpers/text/getSpokenText';
 import type { ColourName } from '../../theme/colours';
 import { SPACING } from '../../theme/metrics';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Dimensions } from 'react-native';
-import { getPlainText } from '../../../src/helpers/notes/noteMarkup';
+import { getPlainText } from '../../../src/helpers/notes/inlineMarkup';
 import { startQuestions } from '../../../src/store/startThunks';
 import { content } from '../../support/content';
 import {

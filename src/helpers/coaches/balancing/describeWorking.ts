@@ -1,7 +1,7 @@
 import type { Equation } from '../../../types/chemistry';
 import { formatEquation } from '../../chemistry/formatEquation';
 import { formatFormula } from '../../chemistry/formatFormula';
-import type { Working } from '../../notes/noteMarkup';
+import type { Working } from '../../notes/parseWorking';
 import { formatFraction } from './fractions';
 import { planBalancing } from './planBalancing';
 import { getQuantityName } from './quantityWording';
