@@ -1,23 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
-import { Stack } from './Stack';
-import { Text } from './Text';
-import { useLayout } from './useLayout';
+import { RowLabel, type RowLabelProps } from './RowLabel';
 
 const ICONS: Record<'radio' | 'checkbox', Record<'on' | 'off', IconName>> = {
   radio: { on: 'radiobox-marked', off: 'radiobox-blank' },
   checkbox: { on: 'checkbox-marked', off: 'checkbox-blank-outline' },
 };
 
-type Props = {
+type Props = RowLabelProps & {
   role: 'radio' | 'checkbox';
-  title: string;
-  subtitle?: string;
-  /** A decoration, which is omitted when the text is oversized. */
-  leading?: ReactNode;
   isChecked: boolean;
   onPress(): void;
 };
@@ -32,7 +26,6 @@ export function ChoiceRow({
   onPress,
 }: Props): ReactElement {
   const { colours } = useTheme();
-  const { isTextOversized } = useLayout();
   return (
     <Pressable
       role={role}
@@ -40,15 +33,7 @@ export function ChoiceRow({
       onPress={() => onPress()}
       style={({ pressed }) => [styles.row, pressed && { backgroundColor: colours.surfaceMuted }]}
     >
-      {!isTextOversized && leading}
-      <Stack fills>
-        <Text preset="label">{title}</Text>
-        {subtitle && (
-          <Text preset="secondary" colour="textMuted">
-            {subtitle}
-          </Text>
-        )}
-      </Stack>
+      <RowLabel title={title} subtitle={subtitle} leading={leading} />
       <Icon
         name={ICONS[role][isChecked ? 'on' : 'off']}
         colour={isChecked ? 'primary' : 'inputBorder'}

@@ -3,16 +3,12 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { RowLabel, type RowLabelProps } from './RowLabel';
 import { useLayout } from './useLayout';
 
-type Props = {
-  title: string;
-  subtitle?: string;
+type Props = RowLabelProps & {
   /** Shown below the subtitle, such as badges. */
   detail?: ReactNode;
-  /** A decoration, which is omitted when the text is oversized. */
-  leading?: ReactNode;
   /** Replaces the chevron. It lies outside the row's touch target, so it can be a control. */
   trailing?: ReactNode;
   onPress(): void;
@@ -38,16 +34,9 @@ export function ListRow({
         pressed && { backgroundColor: colours.surfaceMuted },
       ]}
     >
-      {!isTextOversized && leading}
-      <View style={styles.texts}>
-        <Text preset="label">{title}</Text>
-        {subtitle && (
-          <Text preset="secondary" colour="textMuted">
-            {subtitle}
-          </Text>
-        )}
+      <RowLabel title={title} subtitle={subtitle} leading={leading}>
         {detail}
-      </View>
+      </RowLabel>
       {trailing === undefined && !isTextOversized && (
         <Icon name="chevron-right" colour="textMuted" />
       )}
@@ -75,5 +64,4 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
   },
   besideTrailing: { flex: 1, paddingRight: SPACING.xs },
-  texts: { flex: 1, gap: 2 },
 });

@@ -8,7 +8,11 @@ import { Icon } from './Icon';
 const FADE_HEIGHT = 28;
 const CHEVRON_SIZE = 20;
 
-type Props = { colour: ColourName; hasChevron?: boolean };
+type Props = {
+  colour: ColourName;
+  /** Ends the fade with a chevron instead of a divider. */
+  hasChevron?: boolean;
+};
 
 /** Fades the bottom edge of its preceding sibling into `colour`, and takes no space of its own. */
 export function ScrollHint({ colour, hasChevron }: Props): ReactElement {
@@ -26,10 +30,12 @@ export function ScrollHint({ colour, hasChevron }: Props): ReactElement {
         </Defs>
         <Rect width="100%" height={height} fill={`url(#${gradientId})`} />
       </Svg>
-      {hasChevron && (
+      {hasChevron ? (
         <View style={styles.chevron}>
           <Icon name="chevron-down" colour="textMuted" size={CHEVRON_SIZE} />
         </View>
+      ) : (
+        <View style={[styles.divider, { backgroundColor: colours.border }]} />
       )}
     </View>
   );
@@ -37,5 +43,6 @@ export function ScrollHint({ colour, hasChevron }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   hint: { justifyContent: 'flex-end', pointerEvents: 'none' },
+  divider: { height: 1 },
   chevron: { alignItems: 'center' },
 });

@@ -14,7 +14,7 @@ export function ScrollIntoView({ maxHeight, children }: Props): ReactElement {
   const viewRef = useRef<View>(null);
   const isRevealed = useRef(false);
 
-  function revealOnce(): void {
+  function revealOnFirstLayout(): void {
     if (viewRef.current && !isRevealed.current) {
       isRevealed.current = true;
       revealView?.(viewRef.current, maxHeight);
@@ -22,7 +22,7 @@ export function ScrollIntoView({ maxHeight, children }: Props): ReactElement {
   }
 
   return (
-    <View ref={viewRef} onLayout={revealOnce}>
+    <View ref={viewRef} onLayout={revealOnFirstLayout}>
       {children}
     </View>
   );

@@ -4,7 +4,7 @@ import type { ColourName } from '../theme/colours';
 import { RADII, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { MAX_TITLE_FONT_SCALE, Text } from './Text';
 
 type Props = {
   label: string;
@@ -41,7 +41,7 @@ export function ShortcutTile({
       ]}
     >
       <Icon name={icon} colour={colour} size={26} />
-      <Text preset="secondaryLabel" align="center">
+      <Text preset="secondaryLabel" align="center" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
         {label}
       </Text>
     </Pressable>

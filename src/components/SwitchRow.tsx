@@ -2,18 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { CONTROL_HEIGHT, RADII, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
-import { Stack } from './Stack';
-import { Text } from './Text';
+import { RowLabel, type RowLabelProps } from './RowLabel';
 import { useAnimatedNumber } from './useAnimatedNumber';
-import { useLayout } from './useLayout';
 
 const THUMB_TRAVEL = 20;
 
-type Props = {
-  title: string;
-  subtitle?: string;
-  /** A decoration, which is omitted when the text is oversized. */
-  leading?: ReactNode;
+type Props = RowLabelProps & {
   /** Sits before the switch, and is hidden from screen readers. */
   badge?: ReactNode;
   isOn: boolean;
@@ -33,7 +27,6 @@ export function SwitchRow({
   onChange,
 }: Props): ReactElement {
   const { colours } = useTheme();
-  const { isTextOversized } = useLayout();
   const translateX = useAnimatedNumber(isOn ? THUMB_TRAVEL : 0, { durationMs: 150 });
   return (
     <Pressable
@@ -42,15 +35,7 @@ export function SwitchRow({
       onPress={() => onChange(!isOn)}
       style={({ pressed }) => [styles.row, isInCard && styles.inCard, pressed && styles.pressed]}
     >
-      {!isTextOversized && leading}
-      <Stack fills>
-        <Text preset="label">{title}</Text>
-        {subtitle && (
-          <Text preset="secondary" colour="textMuted">
-            {subtitle}
-          </Text>
-        )}
-      </Stack>
+      <RowLabel title={title} subtitle={subtitle} leading={leading} />
       {badge && <View aria-hidden>{badge}</View>}
       <View
         style={[styles.track, { backgroundColor: isOn ? colours.primary : colours.inputBorder }]}

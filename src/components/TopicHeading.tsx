@@ -11,11 +11,13 @@ import { useLayout } from './useLayout';
 type Props = { topic: Topic; mastery: TopicMastery | undefined };
 
 export function TopicHeading({ topic, mastery }: Props): ReactElement {
-  const { isNarrow } = useLayout();
+  const { isNarrow, isTextOversized } = useLayout();
   const bestScorePct = mastery?.bestScorePct ?? null;
   return (
     <Row gap="lg">
-      <TopicTile topic={topic} masteryPct={getMasteryPct(mastery)} size={isNarrow ? 64 : 80} />
+      {!isTextOversized && (
+        <TopicTile topic={topic} masteryPct={getMasteryPct(mastery)} size={isNarrow ? 64 : 80} />
+      )}
       <Stack fills gap="xs">
         <Text role="heading" preset="subtitle">
           {topic.title}

@@ -6,6 +6,7 @@ import { Row } from '../components/Row';
 import { Stack } from '../components/Stack';
 import { Text } from '../components/Text';
 import { useAnnouncement } from '../components/useAnnouncement';
+import { useLayout } from '../components/useLayout';
 import { useAppDispatch, useAppSelector } from '../providers/StoreProvider';
 import { dismissCorruptionNotice, type StorageStatus } from '../store/storageStatusSlice';
 import { retryFailedStorage } from '../store/storageThunks';
@@ -48,6 +49,7 @@ function describeStatus({
 
 export function StorageNotice(): ReactElement | null {
   const { colours } = useTheme();
+  const { isNarrow } = useLayout();
   const dispatch = useAppDispatch();
   const status = useAppSelector(state => state.storageStatus);
   const message = describeStatus(status);
@@ -57,7 +59,7 @@ export function StorageNotice(): ReactElement | null {
   }
   return (
     <Row gap="md" style={[styles.notice, { backgroundColor: colours.warningSurface }]}>
-      <Icon name="alert-circle-outline" colour="warning" />
+      {!isNarrow && <Icon name="alert-circle-outline" colour="warning" />}
       <Stack fills>
         <Text preset="secondary" maxFontSizeMultiplier={1.4}>
           {message}

@@ -17,7 +17,7 @@ export function MultipleChoiceInput({
   const options = useMemo(() => shuffleChoices(question, shuffleSeed), [question, shuffleSeed]);
   const chosenOption = answer ? answer.given : draft;
 
-  function getState(option: string): ChoiceState {
+  function getChoiceState(option: string): ChoiceState {
     if (answer && option === question.correct) {
       return 'correct';
     }
@@ -37,7 +37,7 @@ export function MultipleChoiceInput({
           disabled={answer !== undefined}
           text={option}
           marker={OPTION_LETTERS.charAt(index)}
-          state={getState(option)}
+          state={getChoiceState(option)}
           onPress={() => onDraftChange(option)}
         />
       ))}

@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ChallengeDoneCard } from '../../components/ChallengeDoneCard';
 import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { LevelCard } from '../../components/LevelCard';
 import { Screen } from '../../components/Screen';
 import { TwoPanes } from '../../components/TwoPanes';
+import { useLayout } from '../../components/useLayout';
 import { useContent } from '../../providers/ContentProvider';
 import { useAppDispatch, useAppSelector } from '../../providers/StoreProvider';
 import { selectAttempt, selectCourseLevel } from '../../store/selectors';
 import { listRetryQuestionIds, startRetry } from '../../store/startThunks';
 import { useTheme } from '../../theme/theme';
 import type { ScreenProps } from '../../types/routes';
+import { ButtonGroup } from './ButtonGroup';
 import { MissingAttempt } from './MissingAttempt';
 import { QuizSummary } from './QuizSummary';
-import { ResultActions } from './ResultActions';
 import { WrongAnswerList } from './WrongAnswerList';
 
 export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): ReactElement {
@@ -21,6 +22,8 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
   const content = useContent();
   const dispatch = useAppDispatch();
   const { isPresenting } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const { isWide } = useLayout();
   const attempt = useAppSelector(state => selectAttempt(state, attemptId));
   const { totalXp, currentStreak } = useAppSelector(state => state.progress);
   const level = useAppSelector(selectCourseLevel);
@@ -44,41 +47,44 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
       hasTwoPanes
       footer={
         <DoubleTapGuard>
-          <ResultActions>
-            {canRetry && <Button label="Retry wrong ones" onPress={retryWrongAnswers} />}
-            <Button
-              label="Done"
-              variant={canRetry ? 'secondary' : 'primary'}
-              onPress={closeResult}
-            />
-          </ResultActions>
+          <ButtonGroup
+            isStacked={height >= width}
+            buttons={[
+              canRetry && { label: 'Retry wrong ones', onPress: retryWrongAnswers },
+              { label: 'Done', variant: canRetry ? 'secondary' : 'primary', onPress: closeResult },
+            ]}
+          />
         </DoubleTapGuard>
       }
     >
-      <TwoPanes
-        first={
-          isChallenge ? (
-            <ChallengeDoneCard
-              streak={currentStreak}
-              result={{ score, questionCount: answers.length, xpEarned }}
-              isCelebrating
-            />
-          ) : (
-            <QuizSummary attempt={attempt} />
-          )
-        }
-        second={
-          <>
-            {!isPresenting && <LevelCard totalXp={totalXp} />}
-            <WrongAnswerList
-              answers={answers}
-              onReview={questionId =>
-                navigation.navigate('AnswerReview', { attemptId, questionId })
-              }
-            />
-          </>
-        }
-      />
+      <View style={isWide && styles.centred}>
+        <TwoPanes
+          first={
+            isChallenge ? (
+              <ChallengeDoneCard
+                streak={currentStreak}
+                result={{ score, questionCount: answers.length, xpEarned }}
+                isCelebrating
+              />
+            ) : (
+              <QuizSummary attempt={attempt} />
+            )
+          }
+          second={
+            <>
+              {!isPresenting && <LevelCard totalXp={totalXp} />}
+              <WrongAnswerList
+                answers={answers}
+                onReview={questionId =>
+                  navigation.navigate('AnswerReview', { attemptId, questionId })
+                }
+              />
+            </>
+          }
+        />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ centred: { marginVertical: 'auto' } });

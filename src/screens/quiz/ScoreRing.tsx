@@ -38,7 +38,11 @@ export function ScoreRing({ score, questionCount }: Props): ReactElement {
           )}
         </Svg>
       </View>
-      <Text preset="display" allowFontScaling={false}>{`${scorePct}%`}</Text>
+      <Text
+        preset="display"
+        allowFontScaling={false}
+        style={styles.percentage}
+      >{`${scorePct}%`}</Text>
       <Text
         preset="secondary"
         colour="textMuted"
@@ -50,5 +54,7 @@ export function ScoreRing({ score, questionCount }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  // The ring has a fixed size, so its percentage keeps its size in presentation mode.
+  percentage: { fontSize: 44, lineHeight: 50 },
   arc: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

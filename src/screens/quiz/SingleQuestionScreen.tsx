@@ -1,9 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
-import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { useLayout } from '../../components/useLayout';
 import { drawNoteQuestion, listNoteQuestions } from '../../helpers/quiz/drawNoteQuestion';
 import { useContent } from '../../providers/ContentProvider';
 import { useServices } from '../../providers/ServicesProvider';
@@ -11,6 +10,7 @@ import { useAppSelector } from '../../providers/StoreProvider';
 import { selectCourseLevel } from '../../store/selectors';
 import type { AnswerDraft, MarkedAnswer } from '../../types/attempts';
 import type { ScreenProps } from '../../types/routes';
+import { ButtonGroup } from './ButtonGroup';
 import { PeriodicTableButton } from './PeriodicTableButton';
 import { QuestionPage } from './QuestionPage';
 
@@ -24,6 +24,7 @@ export function SingleQuestionScreen({
   const { noteId } = route.params;
   const { listQuestionSummaries, getQuestion } = useContent();
   const { idGenerator } = useServices();
+  const { isTextOversized } = useLayout();
   const level = useAppSelector(selectCourseLevel);
   const [seed] = useState(() => idGenerator.createId());
   const [round, setRound] = useState<Round>({ index: 0, draft: null });
@@ -64,17 +65,17 @@ export function SingleQuestionScreen({
       onDraftChange={draft => setRound({ ...round, draft })}
       onSubmit={answer => setRound({ ...round, answer })}
       nextActions={
-        <Row align="stretch">
-          {hasAnother && (
-            <Button
-              fills
-              label="Try another"
-              variant="secondary"
-              onPress={() => setRound({ index: round.index + 1, draft: null })}
-            />
-          )}
-          <Button fills label="Done" onPress={navigation.goBack} />
-        </Row>
+        <ButtonGroup
+          isStacked={isTextOversized}
+          buttons={[
+            hasAnother && {
+              label: 'Try another',
+              variant: 'secondary',
+              onPress: () => setRound({ index: round.index + 1, draft: null }),
+            },
+            { label: 'Done', onPress: navigation.goBack },
+          ]}
+        />
       }
     />
   );

@@ -9,7 +9,7 @@ import { DraggableRow } from './DraggableRow';
 
 type Drag = { fromIndex: number; toIndex: number; height: number };
 
-function getOffset(index: number, drag: Drag | undefined): number {
+function getRowOffset(index: number, drag: Drag | undefined): number {
   if (drag && index > drag.fromIndex && index <= drag.toIndex) {
     return -drag.height;
   }
@@ -71,7 +71,7 @@ export function SortableList({ items, onReorder }: Props): ReactElement {
           key={item}
           testID={`drag-handle-${index}`}
           isDragged={drag?.fromIndex === index}
-          offset={getOffset(index, drag)}
+          offset={getRowOffset(index, drag)}
           onHeightChange={height => (heightsByItem.current[item] = height)}
           onDrag={distance => followDrag(index, distance)}
           onDrop={distance => dropItem(index, distance)}

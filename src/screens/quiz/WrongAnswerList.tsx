@@ -6,7 +6,8 @@ import { RichText } from '../../components/RichText';
 import { Section } from '../../components/Section';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { getPlainText } from '../../helpers/notes/noteMarkup';
+import { useLayout } from '../../components/useLayout';
+import { getPlainText } from '../../helpers/notes/inlineMarkup';
 import { useContent } from '../../providers/ContentProvider';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
@@ -17,6 +18,7 @@ type Props = { answers: MarkedAnswer[]; onReview(questionId: string): void };
 export function WrongAnswerList({ answers, onReview }: Props): ReactElement | null {
   const { getQuestion } = useContent();
   const { colours } = useTheme();
+  const { isTextOversized } = useLayout();
   const questions = answers
     .filter(answer => !answer.correct)
     .flatMap(answer => getQuestion(answer.questionId) ?? []);
@@ -33,11 +35,12 @@ export function WrongAnswerList({ answers, onReview }: Props): ReactElement | nu
             onPress={() => onReview(id)}
             style={({ pressed }) => [
               styles.row,
+              isTextOversized && styles.stacked,
               pressed && { backgroundColor: colours.surfaceMuted },
             ]}
           >
-            <Icon name="close-circle" colour="error" size={22} />
-            <Stack fills>
+            {!isTextOversized && <Icon name="close-circle" colour="error" size={22} />}
+            <Stack fills={!isTextOversized}>
               <RichText preset="secondary" numberOfLines={2}>
                 {getPlainText(stem).replaceAll('\n', ' ')}
               </RichText>
@@ -61,4 +64,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: SPACING.xs },
 });

@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, ScrollView } from 'react-native';
 import { MAX_ANSWER_LENGTH } from '../../../src/helpers/written/answerText';
 import { changeSettings } from '../../../src/store/settingsSlice';
 import { changeWrittenAnswer } from '../../../src/store/writtenAnswersSlice';
@@ -41,6 +41,19 @@ it('lists only the questions of the course', async () => {
 
   expect(screen.getByRole('button', { name: PLAN_TITLE })).toHaveTextContent(/not started/);
   expect(screen.queryByText('Iron compared with sodium')).toBeNull();
+});
+
+it('starts each marking step in a new scroll view, without the previous step’s overflow', async () => {
+  await openQuestion();
+  await startMarking();
+  const scrollView = screen.UNSAFE_getAllByType(ScrollView).at(-1);
+  fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 300 } } });
+  fireEvent(scrollView, 'contentSizeChange', 390, 600);
+  expect(screen.getByTestId('scroll-hint', { includeHiddenElements: true })).toBeOnTheScreen();
+
+  await pressControl('Yes');
+
+  expect(screen.queryByTestId('scroll-hint', { includeHiddenElements: true })).toBeNull();
 });
 
 it('keeps a draft after a kill', async () => {

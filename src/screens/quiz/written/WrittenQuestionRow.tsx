@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { CourseBadges } from '../../../components/CourseBadges';
 import { ListRow } from '../../../components/ListRow';
@@ -29,7 +30,7 @@ export const WrittenQuestionRow = memo(function WrittenQuestionRow({
       title={question.title}
       detail={
         <Row gap="xs" wraps>
-          <Text preset="secondary" colour="textMuted">
+          <Text preset="secondary" colour="textMuted" style={styles.status}>
             {status === 'notStarted' ? `${styleLabel} · not started` : styleLabel}
           </Text>
           {status === 'draft' && <Badge label="Draft" colour="warning" />}
@@ -44,3 +45,5 @@ export const WrittenQuestionRow = memo(function WrittenQuestionRow({
     />
   );
 });
+
+const styles = StyleSheet.create({ status: { flexShrink: 1 } });
