@@ -17,6 +17,10 @@ test('a learner writes an answer, keeps it after a reload and marks it by level'
   await openPreview(page);
   await openQuestion(page);
   await page.getByLabel('Your answer').pressSequentially(ANSWER_TEXT);
+  // Writes are asynchronous, so a reload straight after the last key can abort the last one.
+  await expect
+    .poll(async () => JSON.stringify(await page.context().storageState({ indexedDB: true })))
+    .toContain(ANSWER_TEXT);
 
   await page.reload();
   await openQuestion(page);
