@@ -1,11 +1,19 @@
 import { chooseSpecies, chooseUnit } from '../support/previewActions';
 import type { Journey } from './journey';
-import { pressButton, pressRadio, typeText, waitForText } from './steps';
+import { goBack, pressButton, pressRadio, typeText, waitForText } from './steps';
 
 const BURETTE_READINGS = [
   { initial: '0', final: '20.60' },
   { initial: '20.60', final: '40.55' },
   { initial: '1.20', final: '21.25' },
+];
+const TITRATION_VALUE_STEPS = [
+  typeText(/^Concentration/, '0.100'),
+  typeText('Volume in the flask', '25.0'),
+  ...BURETTE_READINGS.flatMap(({ initial, final }, index) => [
+    typeText(`Run ${index + 1} initial reading`, initial),
+    typeText(`Run ${index + 1} final reading`, final),
+  ]),
 ];
 
 export const QUANTITY_COACH_JOURNEYS: Journey[] = [
@@ -44,12 +52,7 @@ export const QUANTITY_COACH_JOURNEYS: Journey[] = [
       'concentration-titration': [
         pressButton('Balance it for me'),
         page => chooseSpecies(page, 'You know the concentration of', 'H₂SO₄'),
-        typeText(/^Concentration of/, '0.100'),
-        typeText('Volume in the flask', '25.0'),
-        ...BURETTE_READINGS.flatMap(({ initial, final }, index) => [
-          typeText(`Run ${index + 1} initial reading`, initial),
-          typeText(`Run ${index + 1} final reading`, final),
-        ]),
+        ...TITRATION_VALUE_STEPS,
       ],
       'concentration-result': [pressButton('Calculate')],
       'concentration-restart-sheet': [pressButton('Start again')],
@@ -80,6 +83,20 @@ export const QUANTITY_COACH_JOURNEYS: Journey[] = [
         typeText(/or formula/, 'CO2'),
         pressButton('Calculate'),
       ],
+      'concentration-presentation-missing-choice': [
+        goBack(),
+        pressButton('Concentration coach'),
+        pressRadio('Titration'),
+        typeText('Balanced equation', 'H2SO4 + 2NaOH -> Na2SO4 + 2H2O'),
+        ...TITRATION_VALUE_STEPS,
+      ],
+      'concentration-presentation': [
+        page => chooseSpecies(page, 'You know the concentration of', 'H₂SO₄'),
+        pressButton('Calculate'),
+        pressButton('Show next step'),
+        pressButton('Show next step'),
+      ],
+      'concentration-leave-sheet': [goBack()],
     },
   },
 ];

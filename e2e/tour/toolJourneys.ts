@@ -80,6 +80,7 @@ export const TOOL_JOURNEYS: Journey[] = [
         pressFirst('button', /methane/i),
         pressButton('Calculate'),
       ],
+      'energy-presentation-answer': [pressButton('Show next step'), pressButton('Show the answer')],
       'rates-presentation': [goBack(), pressButton(/^Rates coach/)],
       'periodic-table-presentation': [goBack(), openTab('Tools'), pressButton('Periodic table')],
     },

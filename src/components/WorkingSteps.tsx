@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import type { Working } from '../helpers/notes/noteMarkup';
+import type { Working } from '../helpers/notes/parseWorking';
 import { Chip } from './Chip';
 import { ChipRow } from './ChipRow';
 import { Marker } from './Marker';
+import { NumberedSteps } from './NumberedSteps';
 import { RichText } from './RichText';
 import { Row } from './Row';
 import { Stack } from './Stack';
@@ -11,15 +12,12 @@ import { useRevealedSteps } from './useRevealedSteps';
 type Props = {
   working: Working;
   onTermPress?: (termId: string) => void;
-  /** Called by the tap that reveals the last step, in presentation mode. */
-  onRevealed?: () => void;
 };
 
 /** An explanation or worked example: its introduction, numbered steps and answer. */
 export function WorkingSteps({
   working: { introduction, steps, conclusion, answer },
   onTermPress,
-  onRevealed,
 }: Props): ReactElement {
   const stepCount = steps.length + (answer ? 1 : 0);
   const { visibleCount, isComplete, revealNextStep } = useRevealedSteps(stepCount);
@@ -31,12 +29,7 @@ export function WorkingSteps({
   return (
     <Stack gap="md">
       {introduction.map(renderParagraph)}
-      {steps.slice(0, visibleCount).map((step, index) => (
-        <Row key={index} gap="md" align="flex-start">
-          <Marker text={String(index + 1)} />
-          <Stack fills>{renderParagraph(step)}</Stack>
-        </Row>
-      ))}
+      <NumberedSteps steps={steps.slice(0, visibleCount)} onTermPress={onTermPress} />
       {isComplete && answer && (
         <Row gap="md">
           <Marker icon="check-bold" colour="success" surface="successSurface" />
@@ -54,12 +47,7 @@ export function WorkingSteps({
           <Chip
             label={visibleCount < steps.length ? 'Show next step' : 'Show the answer'}
             icon="arrow-down"
-            onPress={() => {
-              revealNextStep();
-              if (visibleCount + 1 === stepCount) {
-                onRevealed?.();
-              }
-            }}
+            onPress={revealNextStep}
           />
         </ChipRow>
       )}

@@ -1,7 +1,13 @@
 import { useState } from 'react';
 import { useTheme } from '../theme/theme';
 
-type RevealedSteps = { visibleCount: number; isComplete: boolean; revealNextStep(): void };
+export type RevealedSteps = {
+  visibleCount: number;
+  hiddenCount: number;
+  isComplete: boolean;
+  revealNextStep(): void;
+  resetSteps(): void;
+};
 
 /** Presentation mode reveals working one step per tap. Otherwise every step is visible at once. */
 export function useRevealedSteps(stepCount: number): RevealedSteps {
@@ -10,7 +16,9 @@ export function useRevealedSteps(stepCount: number): RevealedSteps {
   const visibleCount = isPresenting ? Math.min(revealedCount, stepCount) : stepCount;
   return {
     visibleCount,
+    hiddenCount: stepCount - visibleCount,
     isComplete: visibleCount === stepCount,
     revealNextStep: () => setRevealedCount(visibleCount + 1),
+    resetSteps: () => setRevealedCount(0),
   };
 }

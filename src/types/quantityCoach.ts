@@ -54,6 +54,8 @@ export type SpeciesRole =
 export type SpeciesQuestion = {
   role: SpeciesRole;
   prompt: string;
+  /** Shown while this is the only thing that blocks Calculate. */
+  missingMessage?: string;
   side?: 'reactants' | 'products';
   isGas?: boolean;
 };

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { KeyRow, type KeyDefinition } from '../../components/KeyRow';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 
 type Key = KeyDefinition<string>;
 
+/** The width of the widest symbol, X²⁺, with its margins, at 100% text. */
+const MAX_SYMBOL_WIDTH = 40;
 const DIGIT_KEYS: Key[] = [...'1234567890'].map(digit => ({
   value: digit,
   symbol: digit,
@@ -52,6 +54,9 @@ export function FormulaKeys({
   cursorIndex = text.length,
   onTextChange,
 }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const keyWidth = Math.max(MIN_TOUCH_SIZE, MAX_SYMBOL_WIDTH * fontScale);
+
   function insertCharacters(characters: string): void {
     onTextChange(text.slice(0, cursorIndex) + characters + text.slice(cursorIndex));
   }
@@ -62,7 +67,10 @@ export function FormulaKeys({
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
-      contentContainerStyle={styles.rows}
+      contentContainerStyle={[
+        styles.rows,
+        { minWidth: DIGIT_KEYS.length * (keyWidth + SPACING.xs) },
+      ]}
     >
       <KeyRow keys={DIGIT_KEYS} onKeyPress={insertCharacters} />
       <KeyRow
@@ -79,6 +87,5 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'column',
     gap: SPACING.xs,
-    minWidth: DIGIT_KEYS.length * (MIN_TOUCH_SIZE + SPACING.xs),
   },
 });

@@ -1,5 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { useState, type ReactElement } from 'react';
 import { FieldMessage } from '../../components/FieldMessage';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -9,6 +8,7 @@ import type { Result } from '../../types/result';
 import { CorrectionChips } from './CorrectionChips';
 import { FormulaKeys } from './FormulaKeys';
 import { useIsSettled } from './useIsSettled';
+import { useKeyboardHideEffect } from './useKeyboardHideEffect';
 
 export type NotationFieldProps = { label: string; text: string; onTextChange(text: string): void };
 
@@ -34,10 +34,7 @@ export function NotationField({
   const [isEditing, setIsEditing] = useState(false);
   const [cursorIndex, setCursorIndex] = useState<number>();
   const isSettled = useIsSettled(text);
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidHide', () => setIsEditing(false));
-    return () => subscription.remove();
-  }, []);
+  useKeyboardHideEffect(() => setIsEditing(false));
 
   const error = !reading.ok && text.trim() !== '' && (isSettled || !isEditing) && reading.error;
   const isInvalid = error && !(error.isIncomplete && isEditing);

@@ -1,19 +1,29 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { MAX_FONT_SCALE, Text } from '../../components/Text';
 import { RADII } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
+
+const BADGE_SIZE = 26;
 
 type Props = { stepNumber: number; title: string; children: ReactNode };
 
 export function StepSection({ stepNumber, title, children }: Props): ReactElement {
   const { colours } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const badgeSize = BADGE_SIZE * Math.min(fontScale, MAX_FONT_SCALE);
   return (
     <Stack gap="md">
       <Row>
-        <View aria-hidden style={[styles.badge, { backgroundColor: colours.primary }]}>
+        <View
+          aria-hidden
+          style={[
+            styles.badge,
+            { minWidth: badgeSize, minHeight: badgeSize, backgroundColor: colours.primary },
+          ]}
+        >
           <Text preset="secondaryLabel" colour="onPrimary">
             {stepNumber}
           </Text>
@@ -31,8 +41,6 @@ export function StepSection({ stepNumber, title, children }: Props): ReactElemen
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: 26,
-    minHeight: 26,
     paddingHorizontal: 6,
     alignItems: 'center',
     justifyContent: 'center',

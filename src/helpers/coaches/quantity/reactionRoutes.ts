@@ -20,10 +20,12 @@ import { RELATIONSHIPS } from './relationships';
 const KNOWN_MASS_QUESTION: SpeciesQuestion = {
   role: 'knownSpecies',
   prompt: 'You know the mass of',
+  missingMessage: 'Choose which mass you know.',
 };
 const TARGET_GAS_QUESTION: SpeciesQuestion = {
   role: 'targetSpecies',
   prompt: 'You want the volume of',
+  missingMessage: 'Choose which volume you want.',
   isGas: true,
 };
 const RATIO_STAGE = 'Use the mole ratio in the equation.';
@@ -65,8 +67,18 @@ const titration: RouteDefinition = {
   id: 'titration',
   label: 'Titration',
   speciesQuestions: [
-    { role: 'knownSpecies', prompt: 'You know the concentration of', side: 'reactants' },
-    { role: 'targetSpecies', prompt: 'You want the concentration of', side: 'reactants' },
+    {
+      role: 'knownSpecies',
+      prompt: 'You know the concentration of',
+      missingMessage: 'Choose which concentration you know.',
+      side: 'reactants',
+    },
+    {
+      role: 'targetSpecies',
+      prompt: 'You want the concentration of',
+      missingMessage: 'Choose which concentration you want.',
+      side: 'reactants',
+    },
     { role: 'buretteSpecies', prompt: 'The burette holds' },
   ],
   fields: [FIELDS.knownConcentration, FIELDS.flaskVolume],
@@ -100,7 +112,11 @@ export const REACTION_ROUTES = {
     label: 'Reacting masses',
     speciesQuestions: [
       KNOWN_MASS_QUESTION,
-      { role: 'targetSpecies', prompt: 'You want the mass of' },
+      {
+        role: 'targetSpecies',
+        prompt: 'You want the mass of',
+        missingMessage: 'Choose which mass you want.',
+      },
     ],
     fields: [FIELDS.knownMass],
     plan: ['Turn the mass that you know into moles.', RATIO_STAGE, 'Turn the moles into a mass.'],
@@ -117,7 +133,12 @@ export const REACTION_ROUTES = {
     speciesQuestions: [
       { role: 'firstSpecies', prompt: 'The first reactant is', side: 'reactants' },
       { role: 'secondSpecies', prompt: 'The second reactant is', side: 'reactants' },
-      { role: 'targetSpecies', prompt: 'You want the mass of', side: 'products' },
+      {
+        role: 'targetSpecies',
+        prompt: 'You want the mass of',
+        missingMessage: 'Choose which mass you want.',
+        side: 'products',
+      },
     ],
     fields: [FIELDS.firstMass, FIELDS.secondMass],
     plan: [
@@ -161,7 +182,12 @@ export const REACTION_ROUTES = {
     id: 'reactingGasVolume',
     label: 'Reacting volume',
     speciesQuestions: [
-      { role: 'knownSpecies', prompt: 'You know the volume of', isGas: true },
+      {
+        role: 'knownSpecies',
+        prompt: 'You know the volume of',
+        missingMessage: 'Choose which volume you know.',
+        isGas: true,
+      },
       TARGET_GAS_QUESTION,
     ],
     fields: [FIELDS.knownGasVolume],

@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
 import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
-import { Chip } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipRow';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
-import { hasNextMessage, type ShownHint } from '../../../helpers/coaches/balancing/balancingState';
-import { getPlainText } from '../../../helpers/notes/noteMarkup';
 import type { BalanceStatus } from '../../../types/chemistry';
 
 const STATUS_TITLES: Record<BalanceStatus, string> = {
@@ -17,39 +13,11 @@ const STATUS_TITLES: Record<BalanceStatus, string> = {
   balanced: 'Balanced',
 };
 
-type Props = {
-  status: BalanceStatus;
-  equationText: string;
-  shownHint: ShownHint | undefined;
-  onApplyHint(): void;
-};
+type Props = { status: BalanceStatus; equationText: string };
 
-export function BalancingFeedback({
-  status,
-  equationText,
-  shownHint,
-  onApplyHint,
-}: Props): ReactElement {
+export function BalancingFeedback({ status, equationText }: Props): ReactElement {
   const title = STATUS_TITLES[status];
-  const hintMessage = shownHint?.messages[shownHint.messageIndex];
-  useAnnouncement(hintMessage ? getPlainText(hintMessage) : title);
-
-  if (shownHint) {
-    const { hint, messages, messageIndex } = shownHint;
-    return (
-      <Callout
-        tone="tip"
-        title={`Hint ${messageIndex + 1} of ${messages.length}`}
-        message={hintMessage}
-      >
-        {!hasNextMessage(shownHint) && hint.kind !== 'severalSolutions' && (
-          <ChipRow>
-            <Chip label="Make this change" icon="auto-fix" onPress={onApplyHint} />
-          </ChipRow>
-        )}
-      </Callout>
-    );
-  }
+  useAnnouncement(title);
   switch (status) {
     case 'unbalanced':
       return (

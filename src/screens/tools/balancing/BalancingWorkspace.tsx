@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { useWindowDimensions, View, type ScrollView } from 'react-native';
 import { Button } from '../../../components/Button';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { TwoPanes } from '../../../components/TwoPanes';
@@ -19,11 +20,16 @@ import { useServices } from '../../../providers/ServicesProvider';
 import { useTheme } from '../../../theme/theme';
 import { CoachHeader } from '../CoachHeader';
 import { SaveWorkingButton } from '../SaveWorkingButton';
+import { useScrollToEnd } from '../useScrollToEnd';
 import { AtomTable } from './AtomTable';
 import { BalancingFeedback } from './BalancingFeedback';
 import { CoefficientSteppers } from './CoefficientSteppers';
 import { EquationBar } from './EquationBar';
 import { EquationNotices } from './EquationNotices';
+import { HintCallout } from './HintCallout';
+
+/** In a shorter window, a hint fits under the steppers only if the equation bar scrolls away. */
+const MIN_UNSCROLLED_HINT_HEIGHT = 720;
 
 /** One element for every render, so that a stepper tap skips the header. */
 const HEADER = <CoachHeader coach="balancing" />;
@@ -41,6 +47,9 @@ export function BalancingWorkspace({ initialState, onEdit }: Props): ReactElemen
   const { haptics } = useServices();
   const { isMotionReduced } = useTheme();
   const { isNarrow } = useLayout();
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < MIN_UNSCROLLED_HINT_HEIGHT;
+  const steppersTopRef = useRef(0);
   const scrollRef = useRef<ScrollView>(null);
   const [state, setState] = useState(initialState);
   const { equation, analysis, coefficients, isClamped, shownHint } = state;
@@ -57,16 +66,15 @@ export function BalancingWorkspace({ initialState, onEdit }: Props): ReactElemen
       haptics.playFeedback('success');
     }
   }, [haptics, isSolved]);
+  useScrollToEnd(scrollRef, isSolved);
   useEffect(() => {
-    if (!shownHint && !isSolved) {
-      return undefined;
+    if (shownHint) {
+      scrollRef.current?.scrollTo({
+        y: isShort ? steppersTopRef.current : 0,
+        animated: !isMotionReduced,
+      });
     }
-    // The feedback is below the table, and is laid out by the next frame.
-    const frameId = requestAnimationFrame(() =>
-      scrollRef.current?.scrollToEnd({ animated: !isMotionReduced }),
-    );
-    return () => cancelAnimationFrame(frameId);
-  }, [shownHint, isSolved, isMotionReduced]);
+  }, [shownHint, isShort, isMotionReduced]);
 
   const hint = shownHint?.hint;
   const isSpeciesNamed = shownHint && shownHint.messageIndex > 0 && hint && 'speciesIndex' in hint;
@@ -90,16 +98,18 @@ export function BalancingWorkspace({ initialState, onEdit }: Props): ReactElemen
       scrollRef={scrollRef}
       header={HEADER}
       footer={
-        <Row gap="md">
-          <Button
-            label="New equation"
-            variant="secondary"
-            icon={isNarrow ? 'playlist-plus' : undefined}
-            isIconOnly={isNarrow}
-            onPress={() => onEdit('')}
-          />
-          {status === 'balanced' ? saveButton : nextStepButton}
-        </Row>
+        <DoubleTapGuard>
+          <Row gap="md">
+            <Button
+              label="New equation"
+              variant="secondary"
+              icon={isNarrow ? 'playlist-plus' : undefined}
+              isIconOnly={isNarrow}
+              onPress={() => onEdit('')}
+            />
+            {status === 'balanced' ? saveButton : nextStepButton}
+          </Row>
+        </DoubleTapGuard>
       }
     >
       <TwoPanes
@@ -108,25 +118,27 @@ export function BalancingWorkspace({ initialState, onEdit }: Props): ReactElemen
             <EquationBar text={equationText} onPress={() => onEdit(equationText)} />
             <EquationNotices equation={equation} analysis={analysis} isClamped={isClamped} />
             {!isOverLimit && (
-              <CoefficientSteppers
-                equation={equation}
-                coefficients={coefficients}
-                highlightedIndex={isSpeciesNamed ? hint.speciesIndex : undefined}
-                onStep={changeCoefficient}
-              />
+              <View
+                onLayout={({ nativeEvent }) => {
+                  steppersTopRef.current = nativeEvent.layout.y;
+                }}
+              >
+                <CoefficientSteppers
+                  equation={equation}
+                  coefficients={coefficients}
+                  highlightedIndex={isSpeciesNamed ? hint.speciesIndex : undefined}
+                  onStep={changeCoefficient}
+                />
+              </View>
             )}
+            {shownHint && <HintCallout shownHint={shownHint} onApply={() => setState(applyHint)} />}
           </>
         }
         second={
           <>
             <AtomTable equation={equation} coefficients={coefficients} />
-            {!isOverLimit && analysis.kind !== 'unsolvable' && (
-              <BalancingFeedback
-                status={status}
-                equationText={equationText}
-                shownHint={shownHint}
-                onApplyHint={() => setState(applyHint)}
-              />
+            {!shownHint && !isOverLimit && analysis.kind !== 'unsolvable' && (
+              <BalancingFeedback status={status} equationText={equationText} />
             )}
             {status !== 'balanced' && !shownHint && <Row>{saveButton}</Row>}
           </>

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { BelowFold } from '../../../components/BelowFold';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { IconTile } from '../../../components/IconTile';
@@ -45,11 +46,13 @@ export function EquationEntry({ text, onTextChange, onSubmit }: Props): ReactEle
           />
         </ListCard>
       </Section>
-      <Callout
-        tone="tip"
-        title="The one rule"
-        message="Change only the big numbers in front. Changing a small number makes a different substance: 2H₂O is water, but H₂O₂ is not."
-      />
+      <BelowFold>
+        <Callout
+          tone="tip"
+          title="The one rule"
+          message="Change only the big numbers in front. Changing a small number makes a different substance: 2H₂O is water, but H₂O₂ is not."
+        />
+      </BelowFold>
       {openSheet === 'course' && <CourseEquationSheet onPick={onSubmit} onClose={closeSheet} />}
       {openSheet === 'picker' && (
         <FormulaPickerSheet

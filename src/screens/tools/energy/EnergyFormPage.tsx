@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { BelowFold } from '../../../components/BelowFold';
 import { Button } from '../../../components/Button';
 import { ChoiceChips, type Choice } from '../../../components/ChoiceChips';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { NumberKeys } from '../../../components/NumberKeys';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
@@ -78,22 +80,28 @@ export function EnergyFormPage({ editor, onCalculate }: Props): ReactElement {
       onTextChange={text => editor.setText(activeName, text)}
     />
   );
-  const footer = <Button label="Calculate" isDisabled={!editor.solution} onPress={onCalculate} />;
+  const footer = (
+    <DoubleTapGuard>
+      <Button label="Calculate" isDisabled={!editor.solution} onPress={onCalculate} />
+    </DoubleTapGuard>
+  );
   return (
     <Screen hasTwoPanes header={<CoachHeader coach="energy" />} keys={keys} footer={footer}>
       <TwoPanes first={routeStep} second={hasBonds ? unknownStep : levelsStep} />
       {hasBonds && (
         <StepSection stepNumber={3} title="What do you know?">
           <ReactionPicker editor={editor} />
-          <TwoPanes
-            first={<BondList editor={editor} side="broken" />}
-            second={<BondList editor={editor} side="made" />}
-          />
-          {form.unknown === 'bondEnergy' ? (
-            <TwoPanes first={<UnknownBondFields editor={editor} />} second={activationField} />
-          ) : (
-            activationField
-          )}
+          <BelowFold>
+            <TwoPanes
+              first={<BondList editor={editor} side="broken" />}
+              second={<BondList editor={editor} side="made" />}
+            />
+            {form.unknown === 'bondEnergy' ? (
+              <TwoPanes first={<UnknownBondFields editor={editor} />} second={activationField} />
+            ) : (
+              activationField
+            )}
+          </BelowFold>
         </StepSection>
       )}
     </Screen>

@@ -1,13 +1,16 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+import { BelowFold } from '../../../components/BelowFold';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
+import { NumberedSteps } from '../../../components/NumberedSteps';
 import { Row } from '../../../components/Row';
-import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
+import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { TwoPanes } from '../../../components/TwoPanes';
 import { useLayout } from '../../../components/useLayout';
-import { WorkingSteps } from '../../../components/WorkingSteps';
+import { useRevealedSteps } from '../../../components/useRevealedSteps';
 import { describeEnergyResult } from '../../../helpers/coaches/energy/describeEnergyResult';
 import { listEnergySteps } from '../../../helpers/coaches/energy/listEnergySteps';
 import { useAppSelector } from '../../../providers/StoreProvider';
@@ -15,9 +18,13 @@ import { useTheme } from '../../../theme/theme';
 import type { CoachSetup } from '../../../types/coachSetup';
 import type { EnergySolution } from '../../../types/energy';
 import { CoachHeader } from '../CoachHeader';
+import { NextStepButton } from '../NextStepButton';
+import { PanedScreen } from '../PanedScreen';
 import { SaveWorkingButton } from '../SaveWorkingButton';
+import { useScrollToEnd } from '../useScrollToEnd';
 import { BondTotals } from './BondTotals';
 import { EnergyAnswer } from './EnergyAnswer';
+import { EnergyProfile } from './EnergyProfile';
 
 type Props = { solution: EnergySolution; setup: CoachSetup; onEdit(): void };
 
@@ -25,61 +32,83 @@ export function EnergyResultPage({ solution, setup, onEdit }: Props): ReactEleme
   const decimalPlaces = useAppSelector(state => state.settings.displayDp);
   const { isPresenting } = useTheme();
   const { isWide, isNarrow } = useLayout();
-  const [isWorkingRevealed, setIsWorkingRevealed] = useState(false);
-  const isAnswerShown = isWorkingRevealed || !isPresenting;
-  const isWorkingFirst = isWide || isPresenting;
+  const [hasCatalyst, setHasCatalyst] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
   const hasBonds = solution.route === 'bondEnergies';
   const result = describeEnergyResult(solution, decimalPlaces);
   const steps = listEnergySteps(solution, decimalPlaces);
+  // The first step is always on show, and the last one gives the answer.
+  const reveal = useRevealedSteps(steps.length - 1);
+  useScrollToEnd(scrollRef, isPresenting && reveal.visibleCount);
 
   const working = (
     <Section title="Working">
       <Card>
-        <WorkingSteps
-          working={{ introduction: [], steps, conclusion: [] }}
-          onRevealed={() => setIsWorkingRevealed(true)}
-        />
+        <Stack gap="md">
+          <NumberedSteps steps={steps.slice(0, reveal.visibleCount + 1)} />
+        </Stack>
       </Card>
     </Section>
   );
+  const answer = reveal.isComplete && (
+    <EnergyAnswer energyChange={solution.energyChange} result={result} />
+  );
+  const profile = reveal.isComplete && (
+    <BelowFold>
+      <EnergyProfile
+        solution={solution}
+        hasCatalyst={hasCatalyst}
+        onCatalystChange={setHasCatalyst}
+      />
+    </BelowFold>
+  );
   const footer = (
-    <Row>
-      <Button
-        variant="secondary"
-        label={hasBonds ? 'Edit bonds' : 'Edit values'}
-        icon={isNarrow ? 'pencil-outline' : undefined}
-        isIconOnly={isNarrow}
-        onPress={onEdit}
-      />
-      <SaveWorkingButton
-        working={{ ...setup, result: { value: result.value, unit: 'kJ/mol' } }}
-        defaultLabel={
-          setup.equationText ?? (setup.unknown === 'bondEnergy' ? result.title : 'Energy change')
-        }
-      />
-    </Row>
+    <DoubleTapGuard key={reveal.isComplete ? 'result' : 'steps'}>
+      <Row>
+        <Button
+          variant="secondary"
+          label={hasBonds ? 'Edit bonds' : 'Edit values'}
+          icon={isNarrow ? 'pencil-outline' : undefined}
+          isIconOnly={isNarrow}
+          onPress={onEdit}
+        />
+        {reveal.isComplete ? (
+          <SaveWorkingButton
+            working={{ ...setup, result: { value: result.value, unit: 'kJ/mol' } }}
+            defaultLabel={
+              setup.equationText ??
+              (setup.unknown === 'bondEnergy' ? result.title : 'Energy change')
+            }
+          />
+        ) : (
+          <NextStepButton reveal={reveal} />
+        )}
+      </Row>
+    </DoubleTapGuard>
   );
   return (
-    <Screen hasTwoPanes header={<CoachHeader coach="energy" />} footer={footer}>
-      {setup.equationText && (
-        <Text preset="equation" align="center">
-          {setup.equationText}
-        </Text>
-      )}
-      <TwoPanes
-        first={
-          <>
-            {hasBonds && <BondTotals solution={solution} hasTotals={isAnswerShown} />}
-            {isWorkingFirst && working}
-          </>
-        }
-        second={
-          <>
-            {isAnswerShown && <EnergyAnswer solution={solution} result={result} />}
-            {!isWorkingFirst && working}
-          </>
-        }
-      />
-    </Screen>
+    <PanedScreen
+      scrollRef={scrollRef}
+      header={<CoachHeader coach="energy" />}
+      footer={footer}
+      first={
+        <>
+          {setup.equationText && (
+            <Text preset="equation" align="center">
+              {setup.equationText}
+            </Text>
+          )}
+          {hasBonds && <BondTotals solution={solution} hasTotals={reveal.isComplete} />}
+          {isWide && profile}
+        </>
+      }
+      second={
+        <>
+          {isPresenting ? working : answer}
+          {!isWide && profile}
+          {isPresenting ? answer : working}
+        </>
+      }
+    />
   );
 }

@@ -1,5 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useMemo, useState } from 'react';
 import { EMPTY_ENERGY_FORM, setFieldText } from '../../../helpers/coaches/energy/energyForm';
 import { readEnergySetup } from '../../../helpers/coaches/energy/energySetup';
 import { listEnergyFields } from '../../../helpers/coaches/energy/listEnergyFields';
@@ -7,6 +6,7 @@ import { solveEnergyForm } from '../../../helpers/coaches/energy/solveEnergyForm
 import type { CoachSetup } from '../../../types/coachSetup';
 import type { EnergyForm, EnergyIssue, EnergySolution } from '../../../types/energy';
 import { useIsSettled } from '../useIsSettled';
+import { useKeyboardHideEffect } from '../useKeyboardHideEffect';
 
 export type EnergyEditor = {
   form: EnergyForm;
@@ -24,10 +24,7 @@ export type EnergyEditor = {
 export function useEnergyEditor(setup: CoachSetup | undefined): EnergyEditor {
   const [form, setForm] = useState(() => (setup ? readEnergySetup(setup) : EMPTY_ENERGY_FORM));
   const [activeName, setActiveName] = useState<string>();
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidHide', () => setActiveName(undefined));
-    return () => subscription.remove();
-  }, []);
+  useKeyboardHideEffect(() => setActiveName(undefined));
 
   const outcome = useMemo(() => solveEnergyForm(form), [form]);
   const issues = outcome.ok ? {} : outcome.error;

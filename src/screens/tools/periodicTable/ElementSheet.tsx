@@ -58,7 +58,9 @@ export function ElementSheet({ element, onClose }: Props): ReactElement {
       <ListCard>
         {facts.map(([label, value]) => (
           <Row key={label} accessible wraps justify="space-between" style={styles.fact}>
-            <Text colour="textMuted">{label}</Text>
+            <Text colour="textMuted" style={styles.factLabel}>
+              {label}
+            </Text>
             <Text preset="label">{value}</Text>
           </Row>
         ))}
@@ -76,5 +78,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   diagramCard: { justifyContent: 'center', padding: SPACING.sm },
+  factLabel: { flexShrink: 1 },
   fact: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -7,10 +7,9 @@ import {
   listTableCells,
   PERIOD_COUNT,
 } from '../../../helpers/periodicTable/tableLayout';
-import { RADII, SPACING } from '../../../theme/metrics';
-import { useTheme } from '../../../theme/theme';
 import type { ChemicalElement } from '../../../types/elements';
 import { BASE_CELL_HEIGHT, ElementCell } from './ElementCell';
+import { TableKey } from './TableKey';
 
 const BASE_HEADING_HEIGHT = 26;
 
@@ -21,7 +20,6 @@ type Props = {
 };
 
 export function TableGrid({ cellWidth, drawnColumnCount, onElementPress }: Props): ReactElement {
-  const { colours } = useTheme();
   const scale = cellWidth / BASE_CELL_WIDTH;
   const cellHeight = Math.round(BASE_CELL_HEIGHT * scale);
   const headingHeight = Math.round(BASE_HEADING_HEIGHT * scale);
@@ -51,25 +49,7 @@ export function TableGrid({ cellWidth, drawnColumnCount, onElementPress }: Props
           {group}
         </Text>
       ))}
-      <View
-        style={[
-          styles.positioned,
-          styles.key,
-          { left: cellWidth * 2.25, top: headingHeight + cellHeight, width: cellWidth * 2.7 },
-          { backgroundColor: colours.surfaceMuted },
-        ]}
-      >
-        {['relative atomic mass', 'symbol', 'name', 'atomic (proton) number'].map(line => (
-          <Text
-            key={line}
-            preset={line === 'symbol' ? 'label' : 'caption'}
-            allowFontScaling={false}
-            style={{ fontSize: (line === 'symbol' ? 17 : 12) * scale, lineHeight: 21 * scale }}
-          >
-            {line}
-          </Text>
-        ))}
-      </View>
+      <TableKey scale={scale} />
       {cells.map(({ element, columnIndex, rowIndex }) => (
         <ElementCell
           key={element.symbol}
@@ -86,5 +66,4 @@ export function TableGrid({ cellWidth, drawnColumnCount, onElementPress }: Props
 
 const styles = StyleSheet.create({
   positioned: { position: 'absolute' },
-  key: { alignItems: 'center', paddingVertical: SPACING.sm, borderRadius: RADII.small },
 });

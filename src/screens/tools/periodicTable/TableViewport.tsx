@@ -7,13 +7,12 @@ import { Stack } from '../../../components/Stack';
 import { MAX_FONT_SCALE } from '../../../components/Text';
 import { useLayout } from '../../../components/useLayout';
 import { COLUMN_COUNT, getCellWidth } from '../../../helpers/periodicTable/tableLayout';
-import { SPACING } from '../../../theme/metrics';
+import { SCREEN_MARGIN, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme';
 import type { ChemicalElement } from '../../../types/elements';
 import { TableGrid } from './TableGrid';
 import { TableNotes } from './TableNotes';
 
-const TABLE_MARGIN = SPACING.sm;
 const FIRST_FRAME_COLUMN_COUNT = 2;
 const SHORTCUTS = [
   { label: 'Groups 1–2', columnIndex: 0 },
@@ -30,7 +29,7 @@ export const TableViewport = memo(function TableViewport({ onElementPress }: Pro
   const { columnStyle } = useLayout(true);
   const { isMotionReduced } = useTheme();
   const scrollRef = useRef<ScrollView>(null);
-  const width = windowWidth - insets.left - insets.right - 2 * TABLE_MARGIN;
+  const width = windowWidth - insets.left - insets.right - 2 * SCREEN_MARGIN;
   const cellWidth = getCellWidth(width, Math.min(fontScale, MAX_FONT_SCALE));
   // The other columns render in the background while the screen slides in.
   const drawnColumnCount = useDeferredValue(COLUMN_COUNT, FIRST_FRAME_COLUMN_COUNT);
@@ -83,7 +82,7 @@ const styles = StyleSheet.create({
   table: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: TABLE_MARGIN,
+    paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: SPACING.sm,
   },
 });

@@ -1,7 +1,11 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, View, type ScrollView } from 'react-native';
-import { Screen } from '../../../components/Screen';
-import { TwoPanes } from '../../../components/TwoPanes';
+import { BelowFold } from '../../../components/BelowFold';
+import { Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { useRevealedSteps } from '../../../components/useRevealedSteps';
+import { createSavedSetup } from '../../../helpers/coaches/quantity/createSavedSetup';
+import { describeMissingChoice } from '../../../helpers/coaches/quantity/describeMissingChoice';
 import {
   listFieldStates,
   readQuantityForm,
@@ -10,6 +14,8 @@ import { solveQuantitySetup } from '../../../helpers/coaches/quantity/solveQuant
 import type { CoachSetup } from '../../../types/coachSetup';
 import type { QuantityCoachId, QuantityPhase } from '../../../types/quantityCoach';
 import { CoachHeader } from '../CoachHeader';
+import { PanedScreen } from '../PanedScreen';
+import { UnsavedSetupGuard } from '../UnsavedSetupGuard';
 import { ActiveFieldKeys } from './ActiveFieldKeys';
 import { QuantityFooter } from './QuantityFooter';
 import { SetupSteps } from './SetupSteps';
@@ -36,11 +42,16 @@ export function QuantityCoach({ coach, setup }: Props): ReactElement {
   const solution = listFieldStates(form).some(editor.needsAcceptance)
     ? undefined
     : solveQuantitySetup(editor.setup);
+  const reveal = useRevealedSteps(solution?.steps.length ?? 0);
+  const missingMessage = describeMissingChoice(form);
+  const hasReactionValues =
+    form.reaction !== undefined && listFieldStates(form).some(({ text }) => text.trim() !== '');
 
   function showPhase(nextPhase: QuantityPhase): void {
     Keyboard.dismiss();
     editor.activateField(undefined);
     setScrollPending(true);
+    reveal.resetSteps();
     setPhase(nextPhase);
   }
 
@@ -51,45 +62,56 @@ export function QuantityCoach({ coach, setup }: Props): ReactElement {
   }
 
   return (
-    <Screen
-      hasTwoPanes
-      scrollRef={scrollRef}
-      header={<CoachHeader coach={coach} />}
-      keys={
-        editor.activeFieldName && (
-          <ActiveFieldKeys phase={phase} form={form} editor={editor} ownAnswer={ownAnswer} />
-        )
-      }
-      footer={
-        <QuantityFooter
-          phase={phase}
-          form={form}
-          solution={solution}
-          editor={editor}
-          ownAnswer={ownAnswer}
-          onPhaseChange={showPhase}
-          onStartAgain={startAgain}
-        />
-      }
-    >
-      <TwoPanes
+    <>
+      <PanedScreen
+        scrollRef={scrollRef}
+        header={<CoachHeader coach={coach} />}
+        keys={
+          (missingMessage || editor.activeFieldName) && (
+            <Stack gap="sm">
+              {/* The message comes before the keys, so that they never move under a finger. */}
+              {missingMessage && (
+                <Text preset="secondary" colour="warning" align="center">
+                  {missingMessage}
+                </Text>
+              )}
+              <ActiveFieldKeys phase={phase} form={form} editor={editor} ownAnswer={ownAnswer} />
+            </Stack>
+          )
+        }
+        footer={
+          <QuantityFooter
+            phase={phase}
+            form={form}
+            solution={solution}
+            reveal={reveal}
+            editor={editor}
+            ownAnswer={ownAnswer}
+            onPhaseChange={showPhase}
+            onStartAgain={startAgain}
+          />
+        }
         first={
           <View onLayout={measureSetup}>
             <SetupSteps coach={coach} form={form} editor={editor} />
           </View>
         }
         second={
-          <View key={phase} onLayout={scrollToWorking}>
-            <WorkingSection
-              phase={phase}
-              route={form.route}
-              solution={solution}
-              ownAnswer={ownAnswer}
-              onAnswerFocus={() => editor.activateField(OWN_ANSWER_FIELD)}
-            />
-          </View>
+          <BelowFold>
+            <View key={phase} onLayout={scrollToWorking}>
+              <WorkingSection
+                phase={phase}
+                route={form.route}
+                solution={solution}
+                reveal={reveal}
+                ownAnswer={ownAnswer}
+                onAnswerFocus={() => editor.activateField(OWN_ANSWER_FIELD)}
+              />
+            </View>
+          </BelowFold>
         }
       />
-    </Screen>
+      <UnsavedSetupGuard setup={createSavedSetup(editor.setup)} isEnabled={hasReactionValues} />
+    </>
   );
 }

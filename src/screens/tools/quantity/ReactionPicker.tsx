@@ -13,9 +13,9 @@ import { CourseEquationSheet } from '../CourseEquationSheet';
 import { EquationField } from '../EquationField';
 import type { QuantityEditor } from './useQuantityEditor';
 
-type ChoiceProps = { selection: SpeciesSelection; editor: QuantityEditor };
+type ChoiceProps = { selection: SpeciesSelection; missingMessage?: string; editor: QuantityEditor };
 
-function SpeciesChoice({ selection, editor }: ChoiceProps): ReactElement {
+function SpeciesChoice({ selection, missingMessage, editor }: ChoiceProps): ReactElement {
   const { role, prompt, candidates, species, isGas, isImplied } = selection;
   return (
     <Stack gap="sm">
@@ -23,9 +23,13 @@ function SpeciesChoice({ selection, editor }: ChoiceProps): ReactElement {
         <Text preset="secondary" colour="textMuted">{`${prompt} ${species?.formulaText}.`}</Text>
       ) : (
         <>
-          <Text aria-hidden preset="secondary" colour="textMuted">
-            {prompt}
-          </Text>
+          {!species && missingMessage ? (
+            <FieldMessage tone="warning" message={missingMessage} />
+          ) : (
+            <Text aria-hidden preset="secondary" colour="textMuted">
+              {prompt}
+            </Text>
+          )}
           <ChoiceChips
             label={prompt}
             choices={candidates.map(({ formulaText }) => ({
@@ -45,14 +49,25 @@ function SpeciesChoice({ selection, editor }: ChoiceProps): ReactElement {
 }
 
 /** An implied species is already named by the label of its field, but the target has no field. */
-function isWorthShowing({ isImplied, role }: SpeciesSelection): boolean {
+function needsPrompt({ isImplied, role }: SpeciesSelection): boolean {
   return !isImplied || role === 'targetSpecies';
 }
 
-type Props = { reaction: Reaction; commonEquations?: string[]; editor: QuantityEditor };
+type Props = {
+  reaction: Reaction;
+  commonEquations?: string[];
+  /** Replaces the prompt of the choice that has no answer. */
+  missingMessage?: string;
+  editor: QuantityEditor;
+};
 
 /** The typed or picked equation, and which of its substances the question is about. */
-export function ReactionPicker({ reaction, commonEquations, editor }: Props): ReactElement {
+export function ReactionPicker({
+  reaction,
+  commonEquations,
+  missingMessage,
+  editor,
+}: Props): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const changeEquation = (equationText?: string): void => editor.changeSetup({ equationText });
 
@@ -99,9 +114,14 @@ export function ReactionPicker({ reaction, commonEquations, editor }: Props): Re
       </ChipRow>
       {reaction.status === 'balanced' &&
         reaction.selections
-          .filter(isWorthShowing)
+          .filter(needsPrompt)
           .map(selection => (
-            <SpeciesChoice key={selection.role} selection={selection} editor={editor} />
+            <SpeciesChoice
+              key={selection.role}
+              selection={selection}
+              missingMessage={missingMessage}
+              editor={editor}
+            />
           ))}
       {isSheetOpen && (
         <CourseEquationSheet

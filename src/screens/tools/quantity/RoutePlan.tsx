@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../../components/Card';
+import { NumberedSteps } from '../../../components/NumberedSteps';
+import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { WorkingSteps } from '../../../components/WorkingSteps';
 import { createRearrangementStep } from '../../../helpers/coaches/quantity/applyRelationship';
 import type { RouteDefinition } from '../../../types/quantityCoach';
 import { StepCard } from './StepCard';
@@ -16,10 +17,9 @@ export function RoutePlan({ route }: { route: RouteDefinition }): ReactElement {
       <Text role="heading" aria-level={3} preset="secondaryLabel" colour="primary">
         The plan
       </Text>
-      <WorkingSteps
-        key={route.id}
-        working={{ introduction: [], steps: route.plan, conclusion: [] }}
-      />
+      <Stack gap="md">
+        <NumberedSteps steps={route.plan} />
+      </Stack>
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { ChoiceChips } from '../../../components/ChoiceChips';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
 import { COACH_UNKNOWNS } from '../../../helpers/coaches/quantity/coachUnknowns';
+import { describeMissingChoice } from '../../../helpers/coaches/quantity/describeMissingChoice';
 import { FIELDS } from '../../../helpers/coaches/quantity/fields';
 import { TITRE_SOURCE_INPUT } from '../../../helpers/coaches/quantity/readQuantityForm';
 import { findSpecies } from '../../../helpers/coaches/quantity/readReaction';
@@ -57,6 +58,7 @@ export function SetupSteps({ coach, form, editor }: Props): ReactElement {
           <ReactionPicker
             reaction={reaction}
             commonEquations={route.commonEquations}
+            missingMessage={describeMissingChoice(form)}
             editor={editor}
           />
         )}

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { Callout } from '../../../components/Callout';
-import { Chip } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipRow';
 import { FieldMessage } from '../../../components/FieldMessage';
 import { Stack } from '../../../components/Stack';
-import { useRevealedSteps } from '../../../components/useRevealedSteps';
+import type { RevealedSteps } from '../../../components/useRevealedSteps';
 import { describeResult } from '../../../helpers/coaches/quantity/describeResult';
 import { UNLIKELY_VALUE_MESSAGE } from '../../../helpers/coaches/quantity/quantities';
 import { formatResult } from '../../../helpers/numbers/formatResult';
@@ -13,19 +11,19 @@ import type { QuantitySolution } from '../../../types/quantityCoach';
 import { ResultCard } from '../ResultCard';
 import { StepCard } from './StepCard';
 
-type Props = { solution: QuantitySolution; tip: string };
+type Props = { solution: QuantitySolution; tip: string; reveal: RevealedSteps };
 
-export function SolutionView({ solution, tip }: Props): ReactElement {
+export function SolutionView({ solution, tip, reveal }: Props): ReactElement {
   const decimalPlaces = useAppSelector(state => state.settings.displayDp);
   const { title, result, steps, conclusion, isUnlikely } = solution;
   // The first step is always on show, so the last tap reveals the result.
-  const { visibleCount, isComplete, revealNextStep } = useRevealedSteps(steps.length);
+  const { visibleCount, isComplete } = reveal;
   return (
     <Stack gap="md">
       {steps.slice(0, visibleCount + 1).map((step, index) => (
         <StepCard key={index} step={step} />
       ))}
-      {isComplete ? (
+      {isComplete && (
         <>
           <ResultCard
             title={title}
@@ -38,14 +36,6 @@ export function SolutionView({ solution, tip }: Props): ReactElement {
           {isUnlikely && <FieldMessage tone="warning" message={UNLIKELY_VALUE_MESSAGE} />}
           <Callout tone="tip" title="For next time" message={tip} />
         </>
-      ) : (
-        <ChipRow>
-          <Chip
-            label={visibleCount + 1 < steps.length ? 'Show next step' : 'Show the answer'}
-            icon="arrow-down"
-            onPress={revealNextStep}
-          />
-        </ChipRow>
       )}
     </Stack>
   );

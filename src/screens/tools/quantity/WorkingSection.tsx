@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Callout } from '../../../components/Callout';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
+import type { RevealedSteps } from '../../../components/useRevealedSteps';
 import type {
   QuantityPhase,
   QuantitySolution,
@@ -17,6 +18,7 @@ type Props = {
   phase: QuantityPhase;
   route: RouteDefinition;
   solution: QuantitySolution | undefined;
+  reveal: RevealedSteps;
   ownAnswer: OwnAnswer;
   onAnswerFocus(): void;
 };
@@ -26,6 +28,7 @@ export function WorkingSection({
   phase,
   route,
   solution,
+  reveal,
   ownAnswer,
   onAnswerFocus,
 }: Props): ReactElement {
@@ -44,7 +47,7 @@ export function WorkingSection({
         />
       )}
       {solution && isWorkingShown ? (
-        <SolutionView solution={solution} tip={route.tip} />
+        <SolutionView solution={solution} tip={route.tip} reveal={reveal} />
       ) : (
         <RoutePlan route={route} />
       )}

@@ -1,5 +1,4 @@
-import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useState } from 'react';
 import {
   createFieldInput,
   includesInput,
@@ -7,6 +6,7 @@ import {
 } from '../../../helpers/coaches/quantity/setupInputs';
 import type { CoachSetup } from '../../../types/coachSetup';
 import type { FieldState } from '../../../types/quantityCoach';
+import { useKeyboardHideEffect } from '../useKeyboardHideEffect';
 
 export type QuantityEditor = {
   setup: CoachSetup;
@@ -26,10 +26,7 @@ export function useQuantityEditor(initialSetup: CoachSetup, onChange: () => void
   const [setup, setSetup] = useState(initialSetup);
   const [acceptedInputs, setAcceptedInputs] = useState(initialSetup.inputs);
   const [activeFieldName, activateField] = useState<string>();
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidHide', () => activateField(undefined));
-    return () => subscription.remove();
-  }, []);
+  useKeyboardHideEffect(() => activateField(undefined));
 
   function updateSetup(update: (current: CoachSetup) => CoachSetup): void {
     setSetup(update);

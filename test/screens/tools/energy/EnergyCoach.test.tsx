@@ -46,9 +46,8 @@ it('withholds the answer in presentation mode until the last step', async () => 
   await pressControl('Calculate');
 
   await pressControl('Show next step');
-  await pressControl('Show next step');
   expect(screen.queryByText(/185/)).toBeNull();
-  await pressControl('Show next step');
+  await pressControl('Show the answer');
 
   expect(screen.getByText('Exothermic')).toBeOnTheScreen();
 });
@@ -68,4 +67,17 @@ it('reopens a saved working on its result, with its inputs behind it', async () 
   expect(screen.getByLabelText('−183 kilojoules per mole')).toBeOnTheScreen();
   await pressControl('Edit bonds');
   expect(screen.getByLabelText(/Energy of each H–Cl bond/)).toHaveDisplayValue('431');
+});
+
+it('confirms Back only once a chosen reaction has been edited', async () => {
+  await openCoach();
+  await chooseReaction('Hydrogen and chlorine');
+  await pressControl('Back');
+  await pressControl(/^Energy changes coach/);
+  await chooseReaction('Hydrogen and chlorine');
+  await typeText(/Energy of each H–Cl bond/, '431');
+
+  await pressControl('Back');
+
+  expect(screen.getByText('Leave this working?')).toBeOnTheScreen();
 });

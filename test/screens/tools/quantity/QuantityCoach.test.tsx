@@ -75,3 +75,74 @@ it('reveals one step per tap in presentation mode', async () => {
   await pressControl('Show the answer');
   expect(screen.getByText('0.10 mol')).toBeOnTheScreen();
 });
+
+it('restarts the reveal after an input changes in presentation mode', async () => {
+  await openMolesCoach('4.4', { learner: 'teacher' });
+  await pressControl('Calculate');
+  await pressControl('Show next step');
+  await pressControl('Show the answer');
+
+  await typeText('Mass, m', '8.8');
+  await pressControl('Calculate');
+
+  expect(screen.getByRole('button', { name: 'Show next step' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Save working' })).toBeNull();
+});
+
+it('ignores the second tap of a double tap on Calculate', async () => {
+  await openMolesCoach('4.4');
+  fireEvent.press(getCalculateButton());
+  await advanceTime(150);
+
+  await pressControl('Save working');
+
+  expect(screen.getByText('0.10 mol')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Label')).toBeNull();
+});
+
+describe('a titration', () => {
+  async function enterTitration() {
+    await renderApp();
+    await pressControl('Concentration coach');
+    await pressControl('Titration', 'radio');
+    await typeText('Balanced equation', 'HCl + NaOH -> NaCl + H2O');
+    await pressControl('Mean titre', 'radio');
+    await typeText('Concentration', '0.1');
+    await typeText('Volume in the flask', '25');
+    await typeText('Mean titre', '20');
+  }
+
+  it('names the missing choice beside its chips and above Calculate', async () => {
+    await enterTitration();
+    expect(screen.getAllByText('Choose which concentration you know.')).toHaveLength(2);
+
+    await pressControl(/^H ?Cl$/, 'radio');
+
+    expect(screen.queryByText('Choose which concentration you know.')).toBeNull();
+    expect(getCalculateButton()).toBeEnabled();
+  });
+
+  it('keeps its values on Back until the learner confirms', async () => {
+    await enterTitration();
+
+    await pressControl('Back');
+    await pressControl('Keep working');
+    expect(screen.getByLabelText('Volume in the flask')).toHaveDisplayValue('25');
+
+    await pressControl('Back');
+    await pressControl('Leave');
+    expect(screen.queryByLabelText('Volume in the flask')).toBeNull();
+  });
+
+  it('leaves without confirmation once it is saved', async () => {
+    await enterTitration();
+    await pressControl(/^H ?Cl$/, 'radio');
+    await pressControl('Calculate');
+    await pressControl('Save working');
+    await pressControl('Save');
+
+    await pressControl('Back');
+
+    expect(screen.getByRole('button', { name: 'Concentration coach' })).toBeOnTheScreen();
+  });
+});
