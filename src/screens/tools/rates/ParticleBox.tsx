@@ -1,5 +1,5 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { createParticleScene } from '../../../helpers/coaches/rates/createParticleScene';
 import { BOX_HEIGHT, BOX_WIDTH } from '../../../helpers/coaches/rates/particleBox';
 import { getLevelText } from '../../../helpers/coaches/rates/rateFactors';
@@ -19,12 +19,14 @@ export const ParticleBox = memo(function ParticleBox({
   conditions: RateConditions;
 }): ReactElement {
   const { colours } = useTheme();
+  // The window's height limits the width, so that the whole box fits a phone in landscape.
+  const { height: maxWidth } = useWindowDimensions();
   const [width, setWidth] = useState<number>();
   const { paths, relativeSpeed } = useMemo(() => createParticleScene(conditions), [conditions]);
   const clock = useLoopClock(BASELINE_CYCLE_MS / relativeSpeed);
   const solidName = getLevelText('surfaceArea', conditions.surfaceArea).toLowerCase();
   return (
-    <View style={[styles.frame, { backgroundColor: colours.hero }]}>
+    <View style={[styles.frame, { maxWidth, backgroundColor: colours.hero }]}>
       <View
         accessible
         role="img"
@@ -50,6 +52,13 @@ export const ParticleBox = memo(function ParticleBox({
 });
 
 const styles = StyleSheet.create({
-  frame: { padding: SPACING.sm, gap: SPACING.xs, borderRadius: RADII.hero, overflow: 'hidden' },
+  frame: {
+    width: '100%',
+    alignSelf: 'center',
+    padding: SPACING.sm,
+    gap: SPACING.xs,
+    borderRadius: RADII.hero,
+    overflow: 'hidden',
+  },
   box: { aspectRatio: BOX_WIDTH / BOX_HEIGHT },
 });
