@@ -10,7 +10,7 @@ type Props<Item> = {
   header?: ReactElement;
   footer?: ReactElement;
   empty?: ReactElement;
-  getKey(item: Item): string;
+  getKey(item: Item, index: number): string;
   renderItem(item: Item): ReactElement;
 };
 

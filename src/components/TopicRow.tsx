@@ -1,19 +1,30 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { getMasteryPct } from '../helpers/progress/mastery';
-import type { Topic } from '../types/course';
+import type { Topic, TopicId } from '../types/course';
 import type { TopicMastery } from '../types/learnerData';
 import { ListRow } from './ListRow';
 import { TopicTile } from './TopicTile';
 
-type Props = { topic: Topic; mastery: TopicMastery | undefined; subtitle: string; onPress(): void };
+type Props = {
+  topic: Topic;
+  mastery: TopicMastery | undefined;
+  subtitle: string;
+  /** Keep it stable, so that a finished quiz re-renders only its own topic's row. */
+  onPress(topicId: TopicId): void;
+};
 
-export function TopicRow({ topic, mastery, subtitle, onPress }: Props): ReactElement {
+export const TopicRow = memo(function TopicRow({
+  topic,
+  mastery,
+  subtitle,
+  onPress,
+}: Props): ReactElement {
   return (
     <ListRow
       title={topic.title}
       subtitle={subtitle}
       leading={<TopicTile topic={topic} masteryPct={getMasteryPct(mastery)} />}
-      onPress={onPress}
+      onPress={() => onPress(topic.id)}
     />
   );
-}
+});

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useIsFirstFrame } from '../components/useIsFirstFrame';
 import { ChallengeScreen } from '../screens/challenge/ChallengeScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { PracticeScreen } from '../screens/practice/PracticeScreen';
@@ -14,9 +15,14 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactElement {
   useAttemptExpiry();
+  // The other tabs mount just after Home's first frame, so switching to one has nothing to render.
+  const isFirstFrame = useIsFirstFrame();
   useReminderPress();
   return (
-    <Tabs.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator
+      tabBar={props => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, lazy: isFirstFrame }}
+    >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Study" component={StudyScreen} />
       <Tabs.Screen name="Practice" component={PracticeScreen} />

@@ -38,16 +38,27 @@ export function selectChallengeAnswerCount(state: RootState, date: LocalDate): n
   return (selectActiveChallenge(state, date) ?? state.challenges.byDate[date])?.answers.length ?? 0;
 }
 
+function listHistoryPages(history: RootState['history']): FinishedAttempt[][] {
+  // The filter drops the `_persist` marker that redux-persist adds beside the pages.
+  return Object.values(history).filter(Array.isArray);
+}
+
 /** Newest first. */
 export const selectHistory = createSelector(
   (state: RootState) => state.history,
-  // The filter drops the `_persist` marker that redux-persist adds beside the pages.
-  (history): FinishedAttempt[] => Object.values(history).filter(Array.isArray).flat().reverse(),
+  history => listHistoryPages(history).flat().reverse(),
 );
 
+/** Searches the newest page first, so showing a result costs the same with any size of history. */
 export const selectAttempt = createSelector(
-  [selectHistory, (_state: RootState, attemptId: string) => attemptId],
-  (attempts, attemptId) => attempts.find(attempt => attempt.id === attemptId),
+  [(state: RootState) => state.history, (_state: RootState, attemptId: string) => attemptId],
+  (history, attemptId) => {
+    const isMatch = (attempt: FinishedAttempt): boolean => attempt.id === attemptId;
+    return listHistoryPages(history)
+      .reverse()
+      .find(page => page.some(isMatch))
+      ?.find(isMatch);
+  },
 );
 
 export function selectIsBookmarked(state: RootState, noteId: string): boolean {

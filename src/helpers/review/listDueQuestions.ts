@@ -1,6 +1,8 @@
+import { parseISO } from 'date-fns/parseISO';
 import type { LocalDate } from '../../types/dates';
 import type { ReviewCard, ReviewCards } from '../../types/learnerData';
 import type { QuestionSummary } from '../../types/questions';
+import { addCalendarDays } from '../dates/localDates';
 
 const MAX_REVIEW_QUESTION_COUNT = 10;
 
@@ -17,10 +19,14 @@ export function listDueQuestions(
   cards: ReviewCards,
   today: LocalDate,
 ): QuestionSummary[] {
+  // No time zone is two dates ahead, so a later answer was given under a wrong clock.
+  const wrongClockTime = parseISO(addCalendarDays(today, 2)).getTime();
+  const isDue = (card: ReviewCard): boolean =>
+    card.dueDate <= today || card.lastAnsweredAt >= wrongClockTime;
   return candidates
     .flatMap(summary => {
       const card = cards[summary.id];
-      return card && card.dueDate <= today ? [{ summary, card }] : [];
+      return card && isDue(card) ? [{ summary, card }] : [];
     })
     .sort((left, right) => compareUrgency(left.card, right.card))
     .slice(0, MAX_REVIEW_QUESTION_COUNT)

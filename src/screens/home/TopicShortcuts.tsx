@@ -5,10 +5,10 @@ import { TopicRow } from '../../components/TopicRow';
 import { describeMastery } from '../../helpers/progress/mastery';
 import { useContent } from '../../providers/ContentProvider';
 import { useAppSelector } from '../../providers/StoreProvider';
-import { useAppNavigation } from '../../providers/useAppNavigation';
+import { useTopicOpener } from '../../providers/useTopicOpener';
 
 export function TopicShortcuts(): ReactElement {
-  const navigation = useAppNavigation();
+  const openTopic = useTopicOpener('Topic');
   const { topics } = useContent();
   const masteryByTopic = useAppSelector(state => state.mastery.topics);
   return (
@@ -20,7 +20,7 @@ export function TopicShortcuts(): ReactElement {
             topic={topic}
             mastery={masteryByTopic[topic.id]}
             subtitle={describeMastery(masteryByTopic[topic.id])}
-            onPress={() => navigation.navigate('Topic', { topicId: topic.id })}
+            onPress={openTopic}
           />
         ))}
       </ListCard>

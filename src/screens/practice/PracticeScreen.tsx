@@ -6,7 +6,7 @@ import { TopicRow } from '../../components/TopicRow';
 import { TopicsByPaper } from '../../components/TopicsByPaper';
 import { useContent } from '../../providers/ContentProvider';
 import { useAppSelector } from '../../providers/StoreProvider';
-import { useAppNavigation } from '../../providers/useAppNavigation';
+import { useTopicOpener } from '../../providers/useTopicOpener';
 import { usePendingQuiz } from '../../providers/usePendingQuiz';
 import { PracticeShortcuts } from './PracticeShortcuts';
 
@@ -15,7 +15,7 @@ function PendingQuiz(): ReactElement {
 }
 
 export function PracticeScreen(): ReactElement {
-  const navigation = useAppNavigation();
+  const openQuizSetup = useTopicOpener('QuizSetup');
   const { topics } = useContent();
   const masteryByTopic = useAppSelector(state => state.mastery.topics);
   return (
@@ -35,7 +35,7 @@ export function PracticeScreen(): ReactElement {
               topic={topic}
               mastery={masteryByTopic[topic.id]}
               subtitle={bestScorePct === null ? 'No best score yet' : `Best score ${bestScorePct}%`}
-              onPress={() => navigation.navigate('QuizSetup', { topicId: topic.id })}
+              onPress={openQuizSetup}
             />
           );
         }}

@@ -5,6 +5,7 @@ import Markdown, {
   type ASTNode,
   type RenderRules,
 } from 'react-native-markdown-display';
+import { BelowFold } from '../../components/BelowFold';
 import { Marker } from '../../components/Marker';
 import { RichText } from '../../components/RichText';
 import { Row } from '../../components/Row';
@@ -15,6 +16,8 @@ import { NoteBlock } from './NoteBlock';
 
 // Only block syntax is on: RichText handles inline markup, and links and images cannot be parsed.
 const PARSER = MarkdownIt('zero', { typographer: false }).enable(['heading', 'list', 'fence']);
+
+const FIRST_FRAME_BLOCK_COUNT = 3;
 
 type FenceNode = ASTNode & { sourceInfo?: string };
 
@@ -34,7 +37,8 @@ function createRules(onTermPress: (termId: string) => void): RenderRules {
   return {
     body: (node, children) => (
       <Stack key={node.key} gap="lg">
-        {children}
+        {children.slice(0, FIRST_FRAME_BLOCK_COUNT)}
+        <BelowFold>{children.slice(FIRST_FRAME_BLOCK_COUNT)}</BelowFold>
       </Stack>
     ),
     paragraph: (node, children) => <View key={node.key}>{children}</View>,

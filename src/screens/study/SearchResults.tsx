@@ -17,7 +17,7 @@ import type { GlossaryTerm } from '../../types/notes';
 import { TermSheet } from './TermSheet';
 
 /** A keystroke shows this many results at once. The rest follow in an interruptible render. */
-const IMMEDIATE_RESULT_COUNT = 5;
+const IMMEDIATE_RESULT_COUNT = 4;
 
 type RowProps = { item: StudyItem; excerpt: string; onTermPress(term: GlossaryTerm): void };
 
@@ -79,7 +79,8 @@ export const SearchResults = memo(function SearchResults({
     <>
       <CardList
         items={isTyping ? matches.slice(0, IMMEDIATE_RESULT_COUNT) : matches}
-        getKey={({ entry: { item } }) => `${'term' in item ? 'term' : 'note'}/${item.id}`}
+        // Rows hold no state, so keying by position updates them in place as the results change.
+        getKey={(_match, index) => String(index)}
         renderItem={match => (
           <ResultRow item={match.entry.item} excerpt={getExcerpt(match)} onTermPress={setTerm} />
         )}

@@ -10,11 +10,13 @@ import { formatCount } from '../../helpers/text/formatCount';
 import { useContent } from '../../providers/ContentProvider';
 import { useAppSelector } from '../../providers/StoreProvider';
 import { useAppNavigation } from '../../providers/useAppNavigation';
+import { useTopicOpener } from '../../providers/useTopicOpener';
 import { useCourseNotes } from '../../providers/useCourseNotes';
 import { SPACING } from '../../theme/metrics';
 
 export const TopicBrowser = memo(function TopicBrowser(): ReactElement {
   const navigation = useAppNavigation();
+  const openTopic = useTopicOpener('Topic');
   const { topics } = useContent();
   const { columnStyle, isWide } = useLayout(true);
   const masteryByTopic = useAppSelector(state => state.mastery.topics);
@@ -48,7 +50,7 @@ export const TopicBrowser = memo(function TopicBrowser(): ReactElement {
             topic={topic}
             mastery={masteryByTopic[topic.id]}
             subtitle={`${formatCount(notes.filter(note => note.topicId === topic.id).length, 'note')} · ${describeMastery(masteryByTopic[topic.id]).toLowerCase()}`}
-            onPress={() => navigation.navigate('Topic', { topicId: topic.id })}
+            onPress={openTopic}
           />
         )}
       />
