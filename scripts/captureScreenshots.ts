@@ -11,7 +11,6 @@ import { getVariantName, selectDevices, type Device } from './screenshots/varian
 const USAGE = 'Usage: npm run screenshots -- [scene regex] [--variant regex] [--output directory]';
 const PAGE_COUNT = Math.min(availableParallelism() + 2, 8);
 const STEP_TIMEOUT_MS = 60_000;
-const FONT_SCALE_ALIAS = { 'react-native': path.resolve('dev/preview/scaledReactNative.tsx') };
 
 type Task = { journey: Journey; device: Device; sceneFilter: RegExp; outputDirectory: string };
 
@@ -45,11 +44,10 @@ async function captureJourney(
     reducedMotion: 'reduce',
   });
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
-  const parameters = { ...journey.parameters, fontScale: String(device.fontScale) };
   try {
-    await playJourney(page, { ...journey, parameters }, async sceneName => {
+    await playJourney(page, journey, async sceneName => {
       for (const colorScheme of sceneFilter.test(sceneName) ? device.colourSchemes : []) {
-        const directory = path.join(outputDirectory, getVariantName(device, colorScheme));
+        const directory = path.join(outputDirectory, getVariantName(device.name, colorScheme));
         deleteSceneFiles(directory, sceneName);
         await page.emulateMedia({ colorScheme });
         await waitForIdle(page);
@@ -98,7 +96,7 @@ async function captureScreenshots(): Promise<void> {
       `No scene matches ${sceneFilter} in a variant matching /${values.variant}/. ${USAGE}`,
     );
   }
-  await runWithPreview(preview => runTasks(preview, tasks), 'dev/index.html', FONT_SCALE_ALIAS);
+  await runWithPreview(preview => runTasks(preview, tasks));
   console.log(`Saved to ${values.output}/<variant>/<scene>.png`);
 }
 

@@ -10,7 +10,6 @@ export type Preview = { browser: Browser; baseURL: string };
 export async function runWithPreview(
   runTask: (preview: Preview) => Promise<void>,
   page = 'dev/index.html',
-  alias: Record<string, string> = {},
 ): Promise<void> {
   mkdirSync('build', { recursive: true });
   // A directory and a port of its own let several scripts run at once.
@@ -18,7 +17,6 @@ export async function runWithPreview(
   const config: InlineConfig = {
     configFile: 'vite.config.mts',
     logLevel: 'error',
-    resolve: { alias },
     build: { outDir, rolldownOptions: { input: path.resolve(page) } },
     preview: { port: 0 },
   };

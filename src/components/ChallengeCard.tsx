@@ -26,7 +26,7 @@ export function ChallengeCard({ status, answerCount, onPress }: Props): ReactEle
   const { isNarrow } = useLayout();
   const reward = isPresenting
     ? ''
-    : ` · up to ${calculateChallengeXp(CHALLENGE_QUESTION_COUNT)}\u00A0XP`;
+    : ` · up\u00A0to\u00A0${calculateChallengeXp(CHALLENGE_QUESTION_COUNT)}\u00A0XP`;
   const detail = {
     notStarted: `${CHALLENGE_QUESTION_COUNT} questions${reward}`,
     inProgress: `${answerCount} of ${CHALLENGE_QUESTION_COUNT} answered`,

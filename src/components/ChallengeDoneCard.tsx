@@ -17,7 +17,7 @@ type Props = {
 };
 
 function CountedXp({ xp }: { xp: number }): string {
-  return `+${useCountUp(xp)} XP`;
+  return `+${useCountUp(xp)}\u00A0XP`;
 }
 
 export function ChallengeDoneCard({ streak, result, isCelebrating }: Props): ReactElement {
@@ -35,7 +35,7 @@ export function ChallengeDoneCard({ streak, result, isCelebrating }: Props): Rea
             {`${result.score} of ${result.questionCount} correct${isPresenting ? '' : ' · '}`}
             {!isPresenting && (
               <Text preset="label" colour="accent">
-                {isCelebrating ? <CountedXp xp={result.xpEarned} /> : `+${result.xpEarned} XP`}
+                {isCelebrating ? <CountedXp xp={result.xpEarned} /> : `+${result.xpEarned}\u00A0XP`}
               </Text>
             )}
           </Text>

@@ -23,7 +23,7 @@ export function TopicHeading({ topic, mastery }: Props): ReactElement {
           {topic.title}
         </Text>
         <Text preset="secondary" colour="textMuted">
-          {`${describeMastery(mastery)}${bestScorePct === null ? '' : ` · best score ${bestScorePct}%`}`}
+          {`${describeMastery(mastery)}${bestScorePct === null ? '' : ` · best\u00A0score\u00A0${bestScorePct}%`}`}
         </Text>
       </Stack>
     </Row>

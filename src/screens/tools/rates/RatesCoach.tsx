@@ -73,6 +73,7 @@ export function RatesCoach({ setup }: { setup?: CoachSetup }): ReactElement {
     />
   );
   const controls = <RateControls conditions={conditions} onChange={setLevel} />;
+  const bars = <RateBars multipliers={multipliers} />;
   return (
     <PanedScreen
       header={<CoachHeader coach="rates" action={resetButton} />}
@@ -95,13 +96,14 @@ export function RatesCoach({ setup }: { setup?: CoachSetup }): ReactElement {
           <ParticleBox conditions={drawnConditions} />
           {!hasPinnedControls && controls}
           <BelowFold>
+            {!isWide && bars}
             <RateExplanation change={lastChange} />
           </BelowFold>
         </>
       }
       second={
         <BelowFold>
-          <RateBars multipliers={multipliers} />
+          {isWide && bars}
           <FigureCard figure={graph} getDrawing={getDrawing} />
         </BelowFold>
       }
