@@ -30,14 +30,14 @@ it('acceptance check 10: notes can be searched and read in airplane mode', async
 });
 
 it('acceptance check 10: a quiz is marked and saved in airplane mode', async () => {
-  const { restart } = await renderApp();
+  const { restartApp } = await renderApp();
   await pressControl('Practice', 'tab');
   await pressControl('Energy changes');
   await pressControl('5 questions', 'radio');
   await pressControl('Start quiz');
 
   await playQuestions([true, true, false, true, true]);
-  await restart();
+  await restartApp();
 
   expect(screen.getByText('40 XP')).toBeOnTheScreen();
   expect(networkCalls).toEqual([]);

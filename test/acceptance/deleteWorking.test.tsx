@@ -7,19 +7,19 @@ async function openSavedWorkings() {
 }
 
 it('acceptance check 11: a saved working that is deleted in Progress stays gone after a restart', async () => {
-  const { restart } = await renderApp();
+  const { restartApp } = await renderApp();
   await pressControl('Rates');
   await pressControl('Save working');
   await typeText('Label', 'Marble chips');
   await pressControl(/^Save$/);
-  await restart();
+  await restartApp();
   await openSavedWorkings();
 
   await pressControl('Delete Marble chips');
   await pressControl(/^Delete$/);
 
   expect(screen.queryByText('Marble chips')).not.toBeOnTheScreen();
-  await restart();
+  await restartApp();
   await openSavedWorkings();
   expect(screen.getByText('No saved workings yet')).toBeOnTheScreen();
 });

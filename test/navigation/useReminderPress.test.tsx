@@ -15,13 +15,13 @@ async function pressWhileRunning({ services }) {
 }
 
 /** The device service reports the press that launched the app as soon as a listener is added. */
-async function pressWhileClosed({ services: { reminders }, restart }) {
+async function pressWhileClosed({ services: { reminders }, restartApp }) {
   const { addPressListener } = reminders;
   jest.spyOn(reminders, 'addPressListener').mockImplementationOnce(listener => {
     listener();
     return addPressListener(listener);
   });
-  await restart();
+  await restartApp();
 }
 
 describe.each([

@@ -78,12 +78,12 @@ describe('the schedule', () => {
 
 describe('permission', () => {
   it('is requested only when the switch is turned on', async () => {
-    const { reminders, restart } = await renderSettings();
+    const { reminders, restartApp } = await renderSettings();
     jest.spyOn(reminders, 'requestPermission');
 
     await pressSwitch();
     await returnToForeground();
-    await restart();
+    await restartApp();
 
     expect(reminders.requestPermission).toHaveBeenCalledTimes(1);
   });
@@ -115,7 +115,7 @@ describe('permission', () => {
 
   it.each([
     ['in the background', returnToForeground],
-    ['closed', ({ restart }) => restart()],
+    ['closed', ({ restartApp }) => restartApp()],
   ])('turns the reminder off and says so when withdrawn with the app %s', async (_name, reopen) => {
     const app = await renderApp({ prepare: enableReminder });
 

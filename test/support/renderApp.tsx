@@ -42,7 +42,7 @@ export function returnToForeground() {
 
 /**
  * Launches the whole app on a fake device. `learner` names a sample learner, and `prepare(store,
- * device)` changes the stored data first. `restart` kills the app and launches it again.
+ * device)` changes the stored data first. `restartApp` kills the app and launches it again.
  */
 export async function renderApp({
   time = DEFAULT_TIME,
@@ -70,12 +70,12 @@ export async function renderApp({
     await advanceTime(300);
   }
 
-  async function restart() {
+  async function restartApp() {
     await advanceTime(0);
     screen.unmount();
     await launchApp();
   }
 
   await launchApp();
-  return { ...device, services, restart };
+  return { ...device, services, restartApp };
 }

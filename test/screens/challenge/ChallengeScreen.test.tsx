@@ -33,10 +33,10 @@ it('names each calendar date and whether it was done', async () => {
 });
 
 it('is still done at 23:30 on a 25-hour day, with 30 minutes on the countdown', async () => {
-  const { clock, restart } = await renderDoneAt('2027-10-31T00:30');
+  const { clock, restartApp } = await renderDoneAt('2027-10-31T00:30');
 
   clock.setTime('2027-10-31T23:30');
-  await restart();
+  await restartApp();
   await pressControl('Challenge', 'tab');
 
   expect(screen.getByRole('timer')).toHaveTextContent('00:30:00');

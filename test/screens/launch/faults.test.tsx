@@ -6,7 +6,7 @@ import { playTopicQuiz, startTopicQuiz } from '../../support/storeActions';
 it('says which part of the data was corrupt, until the notice is dismissed', async () => {
   const app = await renderApp();
   await app.memory.setItem('bookmarks', '{');
-  await app.restart();
+  await app.restartApp();
   expect(screen.getByText(/couldn’t read your bookmarks/)).toBeOnTheScreen();
 
   await pressControl('OK');
@@ -17,7 +17,7 @@ it('says which part of the data was corrupt, until the notice is dismissed', asy
 it('brings unreadable XP back when the learner tries again', async () => {
   const app = await renderApp({ prepare: store => playTopicQuiz(store, [true, true]) });
   app.faults.shouldFailRead = key => key.startsWith('progress');
-  await app.restart();
+  await app.restartApp();
   expect(screen.getByText(/new progress isn’t being saved/)).toBeOnTheScreen();
   app.faults.shouldFailRead = undefined;
 

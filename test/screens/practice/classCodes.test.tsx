@@ -79,7 +79,7 @@ it('shows the last created code again after a restart', async () => {
   await openClassQuizSetup();
   await pressControl('Create code');
   const expectedLabel = screen.getByRole('img', { name: /^Class code/ }).props['aria-label'];
-  await app.restart();
+  await app.restartApp();
   await openClassQuizSetup();
 
   await pressControl('Show last code');

@@ -138,7 +138,7 @@ describe('a numeric answer', () => {
     const app = await renderPlayer(numeric);
     await typeText('Your answer', '0.2');
 
-    await app.restart();
+    await app.restartApp();
 
     expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('0.2');
   });
@@ -174,7 +174,7 @@ describe('after a kill', () => {
     await answerQuestion(false);
     const optionsBefore = listControlNames('radio');
 
-    await app.restart();
+    await app.restartApp();
 
     expect(screen.getByRole('heading', { name: 'Not quite' })).toBeOnTheScreen();
     expect(listControlNames('radio')).toEqual(optionsBefore);
@@ -184,7 +184,7 @@ describe('after a kill', () => {
     const app = await renderPlayer(multipleChoice);
     await playQuestions([true]);
 
-    await app.restart();
+    await app.restartApp();
 
     expect(screen.getByText('10 XP')).toBeOnTheScreen();
   });

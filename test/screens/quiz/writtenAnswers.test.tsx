@@ -60,7 +60,7 @@ it('keeps a draft after a kill', async () => {
   const app = await openQuestion();
   await typeText('Your answer', ANSWER_TEXT);
 
-  await app.restart();
+  await app.restartApp();
   await openQuestionList();
 
   expect(screen.getByRole('button', { name: PLAN_TITLE })).toHaveTextContent(/Draft/);

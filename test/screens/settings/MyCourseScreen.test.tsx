@@ -3,7 +3,7 @@ import { changeSettings } from '../../../src/store/settingsSlice';
 import { pressControl, renderApp } from '../../support/renderApp';
 
 it('narrows the course from the card on Home, and keeps it after a restart', async () => {
-  const { restart } = await renderApp();
+  const { restartApp } = await renderApp();
   await pressControl('Choose your course');
   expect(screen.getByText('All 124 sections')).toBeOnTheScreen();
 
@@ -11,7 +11,7 @@ it('narrows the course from the card on Home, and keeps it after a restart', asy
   await pressControl('Foundation', 'radio');
 
   expect(screen.getByText('80 of 124 sections')).toBeOnTheScreen();
-  await restart();
+  await restartApp();
   expect(screen.queryByText('Choose your course')).toBeNull();
   await pressControl('Energy changes');
   expect(screen.getByText('0 of 2 sections secure')).toBeOnTheScreen();
@@ -31,10 +31,10 @@ it('keeps the last three taught topics, and says why', async () => {
 });
 
 it('keeps the card on Home dismissed after a restart', async () => {
-  const { restart } = await renderApp();
+  const { restartApp } = await renderApp();
 
   await pressControl('Dismiss course reminder');
-  await restart();
+  await restartApp();
 
   expect(screen.queryByText('Choose your course')).toBeNull();
 });

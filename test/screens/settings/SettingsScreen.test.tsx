@@ -62,17 +62,17 @@ it('opens the full text of a licence', async () => {
 });
 
 it('keeps the progress when a reset is cancelled', async () => {
-  const { restart } = await renderSettings({ prepare: store => completeChallenge(store) });
+  const { restartApp } = await renderSettings({ prepare: store => completeChallenge(store) });
 
   await pressControl('Reset all progress');
   await pressControl('Cancel');
-  await restart();
+  await restartApp();
 
   expect(screen.getByText('95 XP')).toBeOnTheScreen();
 });
 
 it('has 10 XP, no bookmarks and no reminder after a reset, 10 XP earned and a restart', async () => {
-  const { services, restart, launchStore } = await renderSettings({
+  const { services, restartApp, launchStore } = await renderSettings({
     prepare(store) {
       store.dispatch(startQuiz({ kind: 'topic', topicId: 'energy' }, { topicId: 'energy' }, 2));
       store.dispatch(playAttempt('quiz', [true, true]));
@@ -89,7 +89,7 @@ it('has 10 XP, no bookmarks and no reminder after a reset, 10 XP earned and a re
   await pressControl('Start quiz');
   await playQuestions([true, false, false, false, false]);
   await advanceTime(1000);
-  await restart();
+  await restartApp();
 
   expect(screen.getByText('10 XP')).toBeOnTheScreen();
   expect((await launchStore()).getState().bookmarks.items).toEqual([]);

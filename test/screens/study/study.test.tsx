@@ -98,7 +98,7 @@ describe('bookmarks', () => {
   it('list a starred note after a restart', async () => {
     await openNote();
     await pressControl(`Bookmark ${NOTE_TITLE}`, 'checkbox');
-    await app.restart();
+    await app.restartApp();
     await pressControl('Study', 'tab');
 
     await pressControl('Bookmarks');
