@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { openPreview, pressControl } from './support/previewActions';
+import { openPreview, pressControl, reloadPreview } from './support/previewActions';
 import { test } from './support/previewTest';
 
 test('a learner builds an equation, follows a hint, saves the working and finishes it after a reload', async ({
@@ -27,7 +27,7 @@ test('a learner builds an equation, follows a hint, saves the working and finish
   await pressControl(page, /^Save$/);
   await expect(page.getByRole('button', { name: 'Saved' })).toBeVisible();
 
-  await page.reload();
+  await reloadPreview(page);
   await pressControl(page, /^Progress/);
   await pressControl(page, /workings/i, 'radio');
   await pressControl(page, /^Water homework/);

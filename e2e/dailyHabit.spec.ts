@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { openPreview, playQuestions, pressControl } from './support/previewActions';
+import { openPreview, playQuestions, pressControl, reloadPreview } from './support/previewActions';
 import { test } from './support/previewTest';
 
 test('a learner extends a streak, tidies the history, sets a reminder and then resets', async ({
@@ -21,7 +21,7 @@ test('a learner extends a streak, tidies the history, sets a reminder and then r
   await pressControl(page, /^Delete$/);
   await expect(page.getByText(/^Today · 4 of 5/)).toBeHidden();
 
-  await page.reload();
+  await reloadPreview(page);
   await expect(page.getByRole('button', { name: '7 day streak' })).toBeVisible();
   await pressControl(page, /^Settings/);
   await pressControl(page, 'Daily reminder', 'switch');
@@ -32,6 +32,6 @@ test('a learner extends a streak, tidies the history, sets a reminder and then r
   await pressControl(page, 'Reset all progress');
   await pressControl(page, 'Reset everything');
   await expect(page.getByRole('button', { name: '0 day streak' })).toBeVisible();
-  await page.reload();
+  await reloadPreview(page);
   await expect(page.getByRole('button', { name: '0 XP', exact: true })).toBeVisible();
 });

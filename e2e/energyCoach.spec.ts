@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { openPreview, pressControl } from './support/previewActions';
+import { openPreview, pressControl, reloadPreview } from './support/previewActions';
 import { test } from './support/previewTest';
 
 test('a learner lists bonds, finds ΔH, works back to a bond energy and reopens the working', async ({
@@ -32,7 +32,7 @@ test('a learner lists bonds, finds ΔH, works back to a bond energy and reopens 
   await pressControl(page, /^Save$/);
   await expect(page.getByRole('button', { name: 'Saved' })).toBeVisible();
 
-  await page.reload();
+  await reloadPreview(page);
   await pressControl(page, /^Progress/);
   await pressControl(page, 'Saved workings', 'radio');
   await pressControl(page, /^H–Cl bond energy/);

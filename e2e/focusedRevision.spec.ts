@@ -4,6 +4,7 @@ import {
   openPreview,
   playQuestions,
   pressControl,
+  reloadPreview,
 } from './support/previewActions';
 import { test } from './support/previewTest';
 
@@ -29,7 +30,7 @@ test('a learner chooses Combined Foundation and is quizzed on that course only',
 }) => {
   await openPreview(page);
   await chooseCombinedFoundation(page);
-  await page.reload();
+  await reloadPreview(page);
 
   await pressControl(page, 'Quantitative chemistry');
   await expect(page.getByText('Moles of gas')).toBeHidden();

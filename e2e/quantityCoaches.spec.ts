@@ -5,6 +5,7 @@ import {
   fillField,
   openPreview,
   pressControl,
+  reloadPreview,
 } from './support/previewActions';
 import { test } from './support/previewTest';
 
@@ -31,7 +32,7 @@ test('Moles: a learner tries a calculation first, corrects a mistake, then saves
   await pressControl(page, 'Save working');
   await fillField(page, 'Label', 'Dry ice');
   await pressControl(page, /^Save$/);
-  await page.reload();
+  await reloadPreview(page);
   await pressControl(page, /^Progress/);
   await pressControl(page, 'Saved workings', 'radio');
   await pressControl(page, /^Dry ice/);

@@ -6,6 +6,7 @@ import {
   openPreview,
   playQuestions,
   pressControl,
+  reloadPreview,
 } from './support/previewActions';
 import { test } from './support/previewTest';
 
@@ -29,7 +30,7 @@ test('a learner reads a note, takes a quiz, retries a mistake and keeps the XP a
   await playQuestions(page, [true]);
   await expect(page.getByText('+5')).toBeVisible();
 
-  await page.reload();
+  await reloadPreview(page);
   await expect(page.getByRole('button', { name: '45 XP' })).toBeVisible();
 });
 

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { openPreview, pressControl } from './support/previewActions';
+import { openPreview, pressControl, reloadPreview } from './support/previewActions';
 import { test } from './support/previewTest';
 
 async function moveSliderToEnd(page, name) {
@@ -28,7 +28,7 @@ test('a learner speeds a reaction up, saves the conditions and reopens them', as
   await pressControl(page, /^Save$/);
   await expect(page.getByRole('button', { name: 'Saved' })).toBeVisible();
 
-  await page.reload();
+  await reloadPreview(page);
   await pressControl(page, /^Progress/);
   await pressControl(page, 'Saved workings', 'radio');
   await pressControl(page, /^20.*powder, catalyst/);

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { openPreview, pressControl } from './support/previewActions';
+import { openPreview, pressControl, reloadPreview } from './support/previewActions';
 import { test } from './support/previewTest';
 
 const QUESTION_TITLE = 'Diamond and graphite';
@@ -17,12 +17,8 @@ test('a learner writes an answer, keeps it after a reload and marks it by level'
   await openPreview(page);
   await openQuestion(page);
   await page.getByLabel('Your answer').pressSequentially(ANSWER_TEXT);
-  // Writes are asynchronous, so a reload straight after the last key can abort the last one.
-  await expect
-    .poll(async () => JSON.stringify(await page.context().storageState({ indexedDB: true })))
-    .toContain(ANSWER_TEXT);
 
-  await page.reload();
+  await reloadPreview(page);
   await openQuestion(page);
   await expect(page.getByLabel('Your answer')).toHaveValue(ANSWER_TEXT);
 

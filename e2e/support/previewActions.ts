@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { createAnswer } from '../../dev/samples/playAttempt';
 import { CONTENT_FILES } from '../../src/content/contentFiles';
 import { createContent } from '../../src/content/createContent';
@@ -108,4 +108,13 @@ export async function playQuestions(page: Page, results: boolean[]): Promise<voi
     await pressControl(page, /^Check$/);
     await pressControl(page, /^(Next|See results)$/);
   }
+}
+
+/** Reloads once the app's writes are stored, because a reload aborts one that is in flight. */
+export async function reloadPreview(page: Page): Promise<void> {
+  // Reading IndexedDB queues behind its writes, so two equal reads mean that none is pending.
+  const readStorage = async (): Promise<string> =>
+    JSON.stringify(await page.context().storageState({ indexedDB: true }));
+  await expect.poll(async () => (await readStorage()) === (await readStorage())).toBe(true);
+  await page.reload();
 }

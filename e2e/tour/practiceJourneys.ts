@@ -1,4 +1,4 @@
-import { fillField, pressControl } from '../support/previewActions';
+import { fillField, pressControl, reloadPreview } from '../support/previewActions';
 import type { Journey, Step } from './journey';
 import {
   answerQuestions,
@@ -13,7 +13,7 @@ import {
 
 const enterShownCode: Step = async page => {
   const label = await page.getByRole('img', { name: /^Class code/ }).getAttribute('aria-label');
-  await page.reload();
+  await reloadPreview(page);
   await pressControl(page, 'Practice', 'tab');
   await pressControl(page, 'Enter a code');
   await fillField(page, 'Class code', label?.replace('Class code', '').replaceAll(' ', '') ?? '');
