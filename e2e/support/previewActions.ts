@@ -3,7 +3,7 @@ import { createAnswer } from '../../dev/samples/playAttempt';
 import { CONTENT_FILES } from '../../src/content/contentFiles';
 import { createContent } from '../../src/content/createContent';
 import { getPlainText } from '../../src/helpers/notes/inlineMarkup';
-import { getSpokenText } from '../../src/helpers/text/getSpokenText';
+import { formatForSpeech } from '../../src/helpers/text/getSpokenText';
 import type { Question } from '../../src/types/questions';
 
 export const content = createContent(CONTENT_FILES);
@@ -11,7 +11,7 @@ export const content = createContent(CONTENT_FILES);
 type Role = Parameters<Page['getByRole']>[0];
 
 function getSpokenName(text: string): string {
-  return getSpokenText(getPlainText(text)) ?? getPlainText(text);
+  return formatForSpeech(getPlainText(text));
 }
 
 /** `parameters` are the URL parameters that docs/development.md lists. */

@@ -6,7 +6,7 @@ import {
   View,
   type TextInputProps,
 } from 'react-native';
-import { getSpokenText } from '../helpers/text/getSpokenText';
+import { formatForSpeech } from '../helpers/text/getSpokenText';
 import type { ColourName } from '../theme/colours';
 import { CONTROL_HEIGHT, RADII, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
@@ -71,7 +71,7 @@ export function TextField({
       >
         {leading}
         <TextInput
-          aria-label={getSpokenText(label) ?? label}
+          aria-label={formatForSpeech(label)}
           placeholderTextColor={colours.textMuted}
           cursorColor={colours.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}

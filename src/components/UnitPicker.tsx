@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import { getSpokenText } from '../helpers/text/getSpokenText';
+import { formatForSpeech } from '../helpers/text/getSpokenText';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import type { Unit } from '../types/units';
@@ -37,7 +37,7 @@ export function UnitPicker({ label, units, unit, isDisabled, onUnitChange }: Pro
     <>
       <Pressable
         role="button"
-        aria-label={`${label}: ${unit ? (getSpokenText(unit) ?? unit) : 'not chosen'}`}
+        aria-label={`${label}: ${unit ? formatForSpeech(unit) : 'not chosen'}`}
         disabled={isDisabled}
         onPress={openSheet}
         style={styles.target}

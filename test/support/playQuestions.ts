@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createAnswer } from '../../dev/samples/playAttempt';
 import { getPlainText } from '../../src/helpers/notes/inlineMarkup';
-import { getSpokenText } from '../../src/helpers/text/getSpokenText';
+import { formatForSpeech } from '../../src/helpers/text/getSpokenText';
 import { content } from './content';
 import { pressControl, typeText } from './renderApp';
 
 export function getSpokenName(text) {
-  return getSpokenText(getPlainText(text)) ?? getPlainText(text);
+  return formatForSpeech(getPlainText(text));
 }
 
 export function getShownQuestion() {

@@ -1,6 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { getSpokenText } from '../../helpers/text/getSpokenText';
+import { formatForSpeech } from '../../helpers/text/getSpokenText';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import type { Drawing } from '../../types/drawings';
 import type { Figure } from '../../types/figures';
@@ -41,7 +41,7 @@ export const FigureCard = memo(function FigureCard({ figure, getDrawing }: Props
           <View
             accessible
             role="img"
-            aria-label={getSpokenText(figure.description) ?? figure.description}
+            aria-label={formatForSpeech(figure.description)}
             style={styles.picture}
           >
             <FigurePicture figure={figure} getDrawing={getDrawing} width={width} />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fitTableColumns } from '../../helpers/figures/fitTableColumns';
 import { sumValues } from '../../helpers/figures/geometry';
-import { getSpokenText } from '../../helpers/text/getSpokenText';
+import { formatForSpeech } from '../../helpers/text/getSpokenText';
 import { preventAwkwardBreaks } from '../../helpers/text/preventAwkwardBreaks';
 import { RADII, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
@@ -35,7 +35,7 @@ export function TableFigure({ figure, width }: Props): ReactElement {
   const dividerStyle = { borderTopWidth: 1, borderTopColor: colours.border };
 
   const table = (
-    <View role="table" aria-label={getSpokenText(figure.description) ?? figure.description}>
+    <View role="table" aria-label={formatForSpeech(figure.description)}>
       {rows.map((row, rowIndex) => (
         <View
           key={rowIndex}
@@ -50,7 +50,7 @@ export function TableFigure({ figure, width }: Props): ReactElement {
               <Text
                 key={columnIndex}
                 role={rowIndex === 0 && text !== '' ? 'columnheader' : 'cell'}
-                aria-label={getSpokenText(label) ?? label}
+                aria-label={formatForSpeech(label)}
                 preset={rowIndex === 0 || columnIndex === 0 ? density.heading : density.body}
                 style={{ width: columnWidths[columnIndex], paddingHorizontal: density.cellPadding }}
               >

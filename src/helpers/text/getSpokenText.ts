@@ -58,3 +58,8 @@ export function getSpokenText(text: string): string | undefined {
     .replace(/⁻/g, ' minus')
     .replace(/ +/g, ' ');
 }
+
+/** The spoken form of `text`, for a label that is needed whether or not `text` has notation. */
+export function formatForSpeech(text: string): string {
+  return getSpokenText(text) ?? text;
+}

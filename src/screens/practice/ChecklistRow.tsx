@@ -5,7 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { STATUS_APPEARANCE } from '../../components/statusAppearance';
 import { Text } from '../../components/Text';
 import { countAnswersToSecure } from '../../helpers/checklist/checklistItems';
-import { getSpokenText } from '../../helpers/text/getSpokenText';
+import { formatForSpeech } from '../../helpers/text/getSpokenText';
 import { useAppNavigation } from '../../providers/useAppNavigation';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
@@ -42,7 +42,7 @@ export const ChecklistRow = memo(function ChecklistRow({
       trailing={
         <Pressable
           role="button"
-          aria-label={`Quiz on ${getSpokenText(section.title) ?? section.title}`}
+          aria-label={`Quiz on ${formatForSpeech(section.title)}`}
           onPress={openQuiz}
           style={({ pressed }) => [
             styles.quizButton,

@@ -6,7 +6,7 @@ import { RichText } from '../../components/RichText';
 import { Stack } from '../../components/Stack';
 import { TactilePressable } from '../../components/TactilePressable';
 import { getPlainText } from '../../helpers/notes/inlineMarkup';
-import { getSpokenText } from '../../helpers/text/getSpokenText';
+import { formatForSpeech } from '../../helpers/text/getSpokenText';
 import type { ColourName } from '../../theme/colours';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
@@ -48,7 +48,7 @@ export function ChoiceTile({
   return (
     <TactilePressable
       {...pressableProps}
-      aria-label={`${labelPrefix}${getSpokenText(plainText) ?? plainText}${suffix}`}
+      aria-label={`${labelPrefix}${formatForSpeech(plainText)}${suffix}`}
       faceColour={colours[face]}
       edgeColour={colours[edge]}
       borderColour={colours[edge]}

@@ -5,7 +5,7 @@ import { Text } from '../../../components/Text';
 import { useChangeAnnouncement } from '../../../components/useChangeAnnouncement';
 import { useLayout } from '../../../components/useLayout';
 import { MAX_COEFFICIENT } from '../../../helpers/coaches/balancing/analyseEquation';
-import { getSpokenText } from '../../../helpers/text/getSpokenText';
+import { formatForSpeech } from '../../../helpers/text/getSpokenText';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme';
 
@@ -29,7 +29,7 @@ export const CoefficientStepper = memo(function CoefficientStepper({
 }: Props): ReactElement {
   const { colours } = useTheme();
   const { isNarrow } = useLayout();
-  const spokenFormula = getSpokenText(formula) ?? formula;
+  const spokenFormula = formatForSpeech(formula);
   const valueLabel = `${value} in front of ${spokenFormula}`;
   useChangeAnnouncement(valueLabel);
   const preset = isNarrow ? 'label' : 'equation';

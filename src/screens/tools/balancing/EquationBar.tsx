@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { getSpokenText } from '../../../helpers/text/getSpokenText';
+import { formatForSpeech } from '../../../helpers/text/getSpokenText';
 import { CONTROL_HEIGHT, RADII, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme';
 
@@ -11,7 +11,7 @@ export function EquationBar({ text, onPress }: { text: string; onPress(): void }
   return (
     <Pressable
       role="button"
-      aria-label={`Edit equation: ${getSpokenText(text) ?? text}`}
+      aria-label={`Edit equation: ${formatForSpeech(text)}`}
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.bar,

@@ -5,7 +5,7 @@ import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useLayout } from '../../../components/useLayout';
 import { formatWorkingLine } from '../../../helpers/coaches/quantity/workingLines';
-import { getSpokenText } from '../../../helpers/text/getSpokenText';
+import { formatForSpeech } from '../../../helpers/text/getSpokenText';
 import { SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme';
 import type { TextPresetName } from '../../../theme/typography';
@@ -56,7 +56,7 @@ export function WorkingLineView({ line }: { line: WorkingLine }): ReactElement {
   const preset = useWorkingPreset();
   const text = formatWorkingLine(line);
   return (
-    <View accessible role="img" aria-label={getSpokenText(text) ?? text}>
+    <View accessible role="img" aria-label={formatForSpeech(text)}>
       <Row justify="center" wraps>
         {line.map((expression, index) => (
           <Row key={index} style={styles.term}>

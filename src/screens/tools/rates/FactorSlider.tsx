@@ -11,7 +11,7 @@ import {
   formatMultiplier,
 } from '../../../helpers/coaches/rates/rateMultipliers';
 import { clampValue } from '../../../helpers/figures/geometry';
-import { getSpokenText } from '../../../helpers/text/getSpokenText';
+import { formatForSpeech } from '../../../helpers/text/getSpokenText';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme';
 import type { RateFactor } from '../../../types/rates';
@@ -62,7 +62,7 @@ export function FactorSlider({ factor, levelIndex, onChange }: Props): ReactElem
           aria-valuemin={0}
           aria-valuemax={maxIndex}
           aria-valuenow={levelIndex}
-          aria-valuetext={getSpokenText(levelText) ?? levelText}
+          aria-valuetext={formatForSpeech(levelText)}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) =>
             stepLevel(nativeEvent.actionName === 'increment' ? 1 : -1)
