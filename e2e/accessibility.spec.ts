@@ -15,7 +15,7 @@ const AXE_RUNS = [
   { colorScheme: 'light', viewport: SMALL_VIEWPORT, runOnly: ['scrollable-region-focusable'] },
 ];
 
-test.use({ viewport: SMALL_VIEWPORT, contextOptions: { reducedMotion: 'reduce' } });
+test.use({ viewport: SMALL_VIEWPORT });
 
 async function findAxeViolations(page, { colorScheme, viewport, runOnly }) {
   await page.setViewportSize(viewport);
