@@ -22,11 +22,11 @@ type Layout = {
 /** `hasTwoPanes` widens the column for a screen that lays itself out with `TwoPanes`. */
 export function useLayout(hasTwoPanes = false): Layout {
   const { width, height, fontScale } = useWindowDimensions();
-  const { isPresenting } = useTheme();
+  const { isPresenting, textScale } = useTheme();
   const isWide =
     width > height && width >= (isPresenting ? MIN_PRESENTED_TWO_PANE_WIDTH : MIN_TWO_PANE_WIDTH);
   const columnWidth = isWide && hasTwoPanes ? MAX_TWO_PANE_WIDTH : MAX_COLUMN_WIDTH;
-  const relativeWidth = width / fontScale / (isPresenting ? 1.2 : 1);
+  const relativeWidth = width / fontScale / textScale;
   return {
     isWide,
     isNarrow: relativeWidth < MIN_ROOMY_WIDTH,

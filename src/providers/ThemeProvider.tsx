@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StatusBar, useColorScheme } from 'react-native';
+import { AccessibilityInfo, StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
+import { getPresentationScale } from '../theme/getPresentationScale';
 import { createTheme, ThemeContext } from '../theme/theme';
 import { useAppSelector } from './StoreProvider';
 
@@ -21,9 +22,11 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   const isDark = useColorScheme() === 'dark';
   const isPresenting = useAppSelector(state => state.settings.presentationMode);
   const isMotionReduced = useIsMotionReduced();
+  const windowSize = useWindowDimensions();
+  const textScale = isPresenting ? getPresentationScale(windowSize) : 1;
   const theme = useMemo(
-    () => createTheme({ isDark, isPresenting, isMotionReduced }),
-    [isDark, isPresenting, isMotionReduced],
+    () => createTheme({ isDark, isPresenting, isMotionReduced, textScale }),
+    [isDark, isPresenting, isMotionReduced, textScale],
   );
   return (
     <ThemeContext value={theme}>
