@@ -1,14 +1,12 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { formatForSpeech } from '../../helpers/text/getSpokenText';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import type { Drawing } from '../../types/drawings';
 import type { Figure } from '../../types/figures';
 import { Card } from '../Card';
 import { RichText } from '../RichText';
 import { useLayout } from '../useLayout';
-import { FigurePicture } from './FigurePicture';
-import { TableFigure } from './TableFigure';
+import { FigureContent } from './FigureContent';
 
 const BORDER_WIDTH = 1;
 const PADDING = SPACING.md;
@@ -35,18 +33,7 @@ export const FigureCard = memo(function FigureCard({ figure, getDrawing }: Props
           }
         }}
       >
-        {figure.kind === 'table' ? (
-          <TableFigure figure={figure} width={width} />
-        ) : (
-          <View
-            accessible
-            role="img"
-            aria-label={formatForSpeech(figure.description)}
-            style={styles.picture}
-          >
-            <FigurePicture figure={figure} getDrawing={getDrawing} width={width} />
-          </View>
-        )}
+        <FigureContent figure={figure} getDrawing={getDrawing} width={width} />
       </View>
       {figure.caption !== undefined && (
         <RichText preset="secondary" colour="textMuted" align="center">
@@ -59,5 +46,4 @@ export const FigureCard = memo(function FigureCard({ figure, getDrawing }: Props
 
 const styles = StyleSheet.create({
   card: { alignSelf: 'stretch', padding: PADDING },
-  picture: { alignItems: 'center', paddingVertical: SPACING.xs },
 });

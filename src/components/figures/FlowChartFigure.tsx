@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatForSpeech } from '../../helpers/text/getSpokenText';
 import { RADII, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import type { FigureOfKind } from '../../types/figures';
@@ -9,9 +10,14 @@ import { RichText } from '../RichText';
 const MAX_WIDTH = 440;
 
 export function FlowChartFigure({ figure }: { figure: FigureOfKind<'flowChart'> }): ReactElement {
-  const { colours } = useTheme();
+  const { colours, textScale } = useTheme();
   return (
-    <View style={styles.chart}>
+    <View
+      accessible
+      role="img"
+      aria-label={formatForSpeech(figure.description)}
+      style={[styles.chart, { maxWidth: MAX_WIDTH * textScale }]}
+    >
       {figure.steps.map(({ title, detail }, index) => (
         <Fragment key={index}>
           {index > 0 && <Icon name="arrow-down" size={20} colour="primary" />}
@@ -32,6 +38,12 @@ export function FlowChartFigure({ figure }: { figure: FigureOfKind<'flowChart'> 
 }
 
 const styles = StyleSheet.create({
-  chart: { width: '100%', maxWidth: MAX_WIDTH, alignItems: 'center', gap: 2 },
+  chart: {
+    width: '100%',
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: SPACING.xs,
+  },
   step: { alignSelf: 'stretch', borderRadius: RADII.small, padding: SPACING.sm },
 });

@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import Svg from 'react-native-svg';
 import { getFigureViewport } from '../../helpers/figures/getFigureViewport';
 import { layOutFigure, type SceneFigure } from '../../helpers/figures/layOutFigure';
 import { useTheme } from '../../theme/theme';
+import { FigureCanvas } from './FigureCanvas';
 import { SceneLabel } from './SceneLabel';
 import { SceneShape } from './SceneShape';
 
@@ -13,20 +13,18 @@ const BLEED = 3;
 type Props = { figure: SceneFigure; width: number };
 
 export function SceneFigureView({ figure, width }: Props): ReactElement {
-  const { colours, isPresenting } = useTheme();
+  const { colours, textScale } = useTheme();
   const { height: windowHeight, fontScale } = useWindowDimensions();
-  const { layoutWidth, zoom } = getFigureViewport({ width, windowHeight, fontScale, isPresenting });
+  const { layoutWidth, zoom } = getFigureViewport({ width, windowHeight, fontScale, textScale });
   const scene = useMemo(() => layOutFigure(figure, layoutWidth), [figure, layoutWidth]);
-  const scale = Math.min(zoom, width / scene.width);
-  const viewWidth = scene.width + BLEED * 2;
-  const viewHeight = scene.height + BLEED * 2;
 
   return (
-    <Svg
-      width={viewWidth * scale}
-      height={viewHeight * scale}
-      viewBox={`${-BLEED} ${-BLEED} ${viewWidth} ${viewHeight}`}
-      style={{ margin: -BLEED * scale }}
+    <FigureCanvas
+      description={figure.description}
+      canvasSize={scene}
+      bleed={BLEED}
+      availableWidth={width}
+      preferredScale={zoom}
     >
       {scene.shapes
         .filter(shape => shape.path !== '')
@@ -36,6 +34,6 @@ export function SceneFigureView({ figure, width }: Props): ReactElement {
       {scene.labels.map((label, index) => (
         <SceneLabel key={index} label={label} colours={colours} />
       ))}
-    </Svg>
+    </FigureCanvas>
   );
 }

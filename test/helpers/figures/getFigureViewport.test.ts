@@ -6,11 +6,11 @@ it.each([
   ['a phone in landscape', { width: 600, windowHeight: 360 }, 1],
   ['a tablet', { width: 694, windowHeight: 1024 }, 1.4],
   ['a tablet with large text', { width: 694, windowHeight: 1024, fontScale: 2 }, 2],
-  ['a projector', { width: 1800, windowHeight: 1080, isPresenting: true }, 2],
+  ['a projector', { width: 1800, windowHeight: 1080, textScale: 1.5 }, 1.4 * 1.5],
 ])('fits the width on %s', (_, conditions, expectedZoom) => {
   const { layoutWidth, zoom } = getFigureViewport({
     fontScale: 1,
-    isPresenting: false,
+    textScale: 1,
     ...conditions,
   });
 

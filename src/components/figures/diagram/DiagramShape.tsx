@@ -5,9 +5,9 @@ import type { DrawingColour, Shape } from '../../../types/drawings';
 
 const DASH_PATTERN = [2.5, 3.5];
 
-type DiagramShapeProps = { shape: Shape; palette: Record<DrawingColour, string> };
+type Props = { shape: Shape; palette: Record<DrawingColour, string> };
 
-export function DiagramShape({ shape, palette }: DiagramShapeProps): ReactElement {
+export function DiagramShape({ shape, palette }: Props): ReactElement {
   if (shape.kind === 'text') {
     return (
       <Text

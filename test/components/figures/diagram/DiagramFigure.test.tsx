@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 import { DiagramFigure } from '../../../../src/components/figures/diagram/DiagramFigure';
 import titration from '../../../../src/content/drawings/titration.json';
@@ -10,11 +11,13 @@ function getTextLines() {
   return screen.UNSAFE_getAllByType(Text).map(element => element.props.children);
 }
 
+beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } }));
+
 describe('DiagramFigure', () => {
   it.each(readDrawings())(
     'renders %s with its labels and a colour for each path',
     (_id, drawing) => {
-      render(<DiagramFigure drawing={drawing} width={260} />);
+      render(<DiagramFigure description="A diagram." drawing={drawing} width={260} />);
 
       const labelLines = drawing.labels.flatMap(label => label.text.split('\n'));
       const colours = screen
@@ -26,7 +29,14 @@ describe('DiagramFigure', () => {
   );
 
   it('shows only the replacement labels', () => {
-    render(<DiagramFigure drawing={titration} labels={{ burette: 'A' }} width={260} />);
+    render(
+      <DiagramFigure
+        description="A diagram."
+        drawing={titration}
+        labels={{ burette: 'A' }}
+        width={260}
+      />,
+    );
 
     expect(getTextLines()).toEqual(['A']);
   });
@@ -36,7 +46,12 @@ describe('DiagramFigure', () => {
 
     render(
       <ThemeContext.Provider value={theme}>
-        <DiagramFigure drawing={titration} labels={{ burette: 'A' }} width={260} />
+        <DiagramFigure
+          description="A diagram."
+          drawing={titration}
+          labels={{ burette: 'A' }}
+          width={260}
+        />
       </ThemeContext.Provider>,
     );
 
@@ -48,7 +63,13 @@ describe('DiagramFigure', () => {
     { width: 325, expectedHeight: 312.5 },
     { width: 700, expectedHeight: 380 },
   ])('is $expectedHeight high at a width of $width', ({ width, expectedHeight }) => {
-    render(<DiagramFigure drawing={{ ...titration, size: [260, 250] }} width={width} />);
+    render(
+      <DiagramFigure
+        description="A diagram."
+        drawing={{ ...titration, size: [260, 250] }}
+        width={width}
+      />,
+    );
 
     expect(screen.UNSAFE_getByType(Svg).props.height).toBeCloseTo(expectedHeight);
   });

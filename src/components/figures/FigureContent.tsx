@@ -5,14 +5,18 @@ import { Text } from '../Text';
 import { DiagramFigure } from './diagram/DiagramFigure';
 import { FlowChartFigure } from './FlowChartFigure';
 import { SceneFigureView } from './SceneFigureView';
+import { TableFigure } from './TableFigure';
 
 type Props = {
-  figure: Exclude<Figure, { kind: 'table' }>;
+  figure: Figure;
   getDrawing: (drawingId: string) => Drawing | undefined;
   width: number;
 };
 
-export function FigurePicture({ figure, getDrawing, width }: Props): ReactElement {
+export function FigureContent({ figure, getDrawing, width }: Props): ReactElement {
+  if (figure.kind === 'table') {
+    return <TableFigure figure={figure} width={width} />;
+  }
   if (figure.kind === 'flowChart') {
     return <FlowChartFigure figure={figure} />;
   }
@@ -21,7 +25,12 @@ export function FigurePicture({ figure, getDrawing, width }: Props): ReactElemen
   }
   const drawing = getDrawing(figure.drawingId);
   return drawing ? (
-    <DiagramFigure drawing={drawing} labels={figure.labels} width={width} />
+    <DiagramFigure
+      description={figure.description}
+      drawing={drawing}
+      labels={figure.labels}
+      width={width}
+    />
   ) : (
     <Text preset="secondary">{figure.description}</Text>
   );
