@@ -1,3 +1,4 @@
+import { sumValues } from '../figures/geometry';
 import { removeResidue, roundToDecimalPlaces } from '../numbers/rounding';
 
 /** Concordant titres are all within this volume of each other. */
@@ -27,7 +28,7 @@ export function findConcordantIndices(titresCm3: number[]): number[] {
       return {
         indices: members.map(member => member.index),
         range: Math.max(...members.map(member => member.excess)),
-        indexSum: members.reduce((sum, member) => sum + member.index, 0),
+        indexSum: sumValues(members.map(member => member.index)),
       };
     })
     .sort(
@@ -40,5 +41,5 @@ export function findConcordantIndices(titresCm3: number[]): number[] {
 }
 
 export function calculateMean(values: number[]): number {
-  return removeResidue(values.reduce((sum, value) => sum + value, 0) / values.length);
+  return removeResidue(sumValues(values) / values.length);
 }

@@ -10,7 +10,7 @@ function findOnlyCorrection(term: Term): Correction | undefined {
 
 /**
  * Turns each of `corrections`, which replace `faultyTerm`, into a correction of the whole `text`.
- * Other terms that have only one reading are mended too, so that one tap mends `h2 + o2 -> h2o`.
+ * Other terms that have only one reading are corrected too, so that one tap fixes `h2 + o2 -> h2o`.
  */
 export function correctTerms(
   text: string,

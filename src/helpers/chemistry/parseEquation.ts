@@ -7,6 +7,7 @@ import { formatEquation } from './formatEquation';
 import { formatFormula } from './formatFormula';
 import { hasPolymerNotation } from './hasPolymerNotation';
 import { MAX_SPECIES_COUNT, MAX_TEXT_LENGTH } from './inputLimits';
+import { listSpecies } from './listSpecies';
 import { parseTerm } from './parseTerm';
 import { repairEquationText } from './repairEquationText';
 import { splitTerms, type Term } from './splitTerms';
@@ -39,9 +40,9 @@ function findAmbiguousArrow(
   if (!text.startsWith('--', arrow.start) || text.charAt(arrow.start - 1) === ' ') {
     return undefined;
   }
-  const { reactants, products } = equation;
+  const { reactants } = equation;
   const lastReactant = reactants[reactants.length - 1];
-  const hasIons = [...reactants, ...products].some(formula => formula.charge !== 0);
+  const hasIons = listSpecies(equation).some(formula => formula.charge !== 0);
   if (!hasIons || lastReactant?.charge !== 0 || lastReactant.state !== undefined) {
     return undefined;
   }

@@ -8,7 +8,7 @@ import { readFormula } from './readFormula';
 
 const MAX_CHAINED_CORRECTION_COUNT = 4;
 
-/** Also applies the later corrections that offer no choice, so that one tap mends `h20`. */
+/** Also applies the later corrections that offer no choice, so that one tap fixes `h20`. */
 function completeCorrection(correction: Correction, remainingCount: number): Correction {
   const formula = readFormula(correction.text);
   if (formula.ok) {

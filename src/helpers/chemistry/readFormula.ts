@@ -64,7 +64,7 @@ function readCompactFormula(text: string): Result<Formula, FormulaError> {
     : { ok: true, value: { parts: parts.value, atomCounts, charge, state } };
 }
 
-/** Reads normalised `text`. A correction mends only the first fault and has no Unicode label. */
+/** Reads normalised `text`. A correction fixes only the first fault and has no Unicode label. */
 export function readFormula(text: string): Result<Formula, FormulaError> {
   if (!SPACE_OR_NON_ASCII.test(text)) {
     return readCompactFormula(text);

@@ -1,6 +1,7 @@
 import type { BalancingHint, EquationAnalysis } from '../../../types/balancing';
 import type { Equation } from '../../../types/chemistry';
 import { getBalanceStatus } from '../../chemistry/getBalanceStatus';
+import { clampValue } from '../../figures/geometry';
 import { analyseEquation, MAX_COEFFICIENT } from './analyseEquation';
 import { describeHint } from './describeHint';
 import { findHint } from './findHint';
@@ -17,7 +18,7 @@ export type BalancingState = {
 };
 
 function clampCoefficient(value: number): number {
-  return Math.max(1, Math.min(value, MAX_COEFFICIENT));
+  return clampValue(value, 1, MAX_COEFFICIENT);
 }
 
 export function createBalancingState(equation: Equation): BalancingState {

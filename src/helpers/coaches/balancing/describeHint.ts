@@ -98,7 +98,7 @@ function describeCoefficientHint(
   }
 }
 
-/** Words `hint` as messages that escalate: the row and why, the coefficient, and its value. */
+/** Formats `hint` as messages that escalate: the row and why, the coefficient, and its value. */
 export function describeHint(
   equation: Equation,
   coefficients: number[],

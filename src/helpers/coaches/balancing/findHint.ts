@@ -6,18 +6,21 @@ import { findIntegerFactor } from './fractions';
 import { planBalancing } from './planBalancing';
 import { listContributors, splitRow } from './rowTerms';
 
-type Puzzle = { equation: Equation; coefficients: number[]; solution: number[] };
+type BalancingProblem = { equation: Equation; coefficients: number[]; solution: number[] };
 
-function listUnbalancedQuantities({ equation, coefficients }: Puzzle): ConservedQuantity[] {
+function listUnbalancedQuantities({
+  equation,
+  coefficients,
+}: BalancingProblem): ConservedQuantity[] {
   return tallyEquation(equation, coefficients)
     .filter(row => row.reactantTotal !== row.productTotal)
     .map(row => row.quantity);
 }
 
 /** Finds a change that makes a row match and also gives the species its final coefficient. */
-function findFinalChange(puzzle: Puzzle): CoefficientHint | undefined {
-  const { equation, coefficients, solution } = puzzle;
-  const unbalancedQuantities = listUnbalancedQuantities(puzzle);
+function findFinalChange(problem: BalancingProblem): CoefficientHint | undefined {
+  const { equation, coefficients, solution } = problem;
+  const unbalancedQuantities = listUnbalancedQuantities(problem);
   return planBalancing(equation)
     .steps.flatMap(step => step.quantity ?? [])
     .concat(unbalancedQuantities)
@@ -34,15 +37,18 @@ function findFinalChange(puzzle: Puzzle): CoefficientHint | undefined {
 }
 
 /** Prefers an unbalanced row to which the species contributes. */
-function findUnbalancedQuantity(puzzle: Puzzle, speciesIndex: number): ConservedQuantity {
-  return listUnbalancedQuantities(puzzle).reduce((best, quantity) =>
-    listContributors(puzzle.equation, best).includes(speciesIndex) ? best : quantity,
+function findUnbalancedQuantity(
+  problem: BalancingProblem,
+  speciesIndex: number,
+): ConservedQuantity {
+  return listUnbalancedQuantities(problem).reduce((best, quantity) =>
+    listContributors(problem.equation, best).includes(speciesIndex) ? best : quantity,
   );
 }
 
 /** Corrects the first species in the plan that is out of proportion with the anchor. */
-function findPlannedChange(puzzle: Puzzle): CoefficientHint {
-  const { equation, coefficients, solution } = puzzle;
+function findPlannedChange(problem: BalancingProblem): CoefficientHint {
+  const { equation, coefficients, solution } = problem;
   const { anchorIndex, steps } = planBalancing(equation);
   const anchorValue = coefficients[anchorIndex] ?? 1;
   const finalAnchorValue = solution[anchorIndex] ?? 1;
@@ -51,7 +57,7 @@ function findPlannedChange(puzzle: Puzzle): CoefficientHint {
     speciesIndex: number,
     value: number,
   ): CoefficientHint => {
-    return { kind, quantity: findUnbalancedQuantity(puzzle, speciesIndex), speciesIndex, value };
+    return { kind, quantity: findUnbalancedQuantity(problem, speciesIndex), speciesIndex, value };
   };
   if (finalAnchorValue % anchorValue !== 0) {
     return createHint('resetAnchor', anchorIndex, 1);
@@ -98,6 +104,6 @@ export function findHint(
   if (analysis.kind === 'severalSolutions') {
     return analysis;
   }
-  const puzzle = { equation, coefficients, solution: analysis.solution };
-  return findFinalChange(puzzle) ?? findPlannedChange(puzzle);
+  const problem = { equation, coefficients, solution: analysis.solution };
+  return findFinalChange(problem) ?? findPlannedChange(problem);
 }

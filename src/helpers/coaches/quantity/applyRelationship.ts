@@ -71,7 +71,7 @@ export function createRearrangementStep(relationship: Relationship): WorkingStep
   };
 }
 
-/** Works out an intermediate value, in one step. */
+/** Derives an intermediate value, in one step. */
 export function applyRelationship(
   title: string,
   relationship: Relationship,
@@ -82,7 +82,7 @@ export function applyRelationship(
   ]);
 }
 
-/** Works out the unknown, with the rearrangement and the substitution as separate steps. */
+/** Derives the unknown, with the rearrangement and the substitution as separate steps. */
 export function applyFinalRelationship(relationship: Relationship, operands: Operands): Derivation {
   return combineOperands(relationship, operands, [
     createRearrangementStep(relationship),

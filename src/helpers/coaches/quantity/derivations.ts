@@ -7,7 +7,7 @@ export function createGivenValue(value: number): Derivation {
   return { value, steps: [], anticipatedErrors: [] };
 }
 
-/** Carries each earlier mistake through a later calculation. */
+/** Applies `calculate` to the value of each anticipated error of `derivation`. */
 export function mapAnticipatedErrors(
   derivation: Derivation,
   calculate: (value: number) => number,

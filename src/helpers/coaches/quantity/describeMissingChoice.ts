@@ -1,15 +1,10 @@
 import type { QuantityForm } from '../../../types/quantityCoach';
+import { hasValidNumbers } from './readQuantityForm';
 
 /** Says what blocks Calculate once every number in `form` is valid, if it is the reaction. */
-export function describeMissingChoice({
-  reaction,
-  fields,
-  buretteTable,
-}: QuantityForm): string | undefined {
-  const hasValidNumbers =
-    fields.every(state => state.value !== undefined) &&
-    (!buretteTable || buretteTable.meanTitreCm3 !== undefined);
-  if (!reaction || !hasValidNumbers) {
+export function describeMissingChoice(form: QuantityForm): string | undefined {
+  const { reaction } = form;
+  if (!reaction || !hasValidNumbers(form)) {
     return undefined;
   }
   if (reaction.status !== 'balanced') {

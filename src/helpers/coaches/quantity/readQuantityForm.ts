@@ -71,7 +71,7 @@ function readFields(setup: CoachSetup, route: RouteDefinition, reaction?: Reacti
   );
 }
 
-/** An unknown or route that the coach does not have gives way to its default. */
+/** An unknown or route that the coach does not have falls back to its default. */
 export function readQuantityForm(setup: CoachSetup): QuantityForm {
   if (!isQuantityCoach(setup.coach)) {
     throw new RangeError(`setup.coach must be a quantity coach, got ${setup.coach}`);
@@ -87,6 +87,12 @@ export function readQuantityForm(setup: CoachSetup): QuantityForm {
     fields: readFields(setup, route, reaction),
     buretteTable: route.hasTitre && hasBuretteReadings(setup) ? readBuretteTable(setup) : undefined,
   };
+}
+
+/** Whether every field of `form` has a value, and its burette table, if any, has a mean titre. */
+export function hasValidNumbers({ fields, buretteTable }: QuantityForm): boolean {
+  const hasTitre = !buretteTable || buretteTable.meanTitreCm3 !== undefined;
+  return hasTitre && fields.every(({ value }) => value !== undefined);
 }
 
 /** Lists every field of `form`, burette readings included. */

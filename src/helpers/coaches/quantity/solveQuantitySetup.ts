@@ -4,17 +4,17 @@ import { removeResidue } from '../../numbers/rounding';
 import { applyFinalRelationship } from './applyRelationship';
 import { createRouteValues } from './createRouteValues';
 import { MIN_RELATIVE_FORMULA_MASS, QUANTITIES } from './quantities';
-import { readQuantityForm } from './readQuantityForm';
+import { hasValidNumbers, readQuantityForm } from './readQuantityForm';
 import { findSpecies } from './readReaction';
 
 export const RESULT_FIGURE_COUNT = 3;
 
-function isComplete({ reaction, fields, buretteTable }: QuantityForm): boolean {
+function isComplete(form: QuantityForm): boolean {
+  const { reaction } = form;
   const hasSpecies =
     !reaction ||
     (reaction.status === 'balanced' && reaction.selections.every(({ species }) => species));
-  const hasTitre = !buretteTable || buretteTable.meanTitreCm3 !== undefined;
-  return hasSpecies && hasTitre && fields.every(({ value }) => value !== undefined);
+  return hasSpecies && hasValidNumbers(form);
 }
 
 /** Returns `undefined` while an input is missing or invalid. An unlikely value is still used. */
