@@ -47,7 +47,7 @@ const EXPLANATIONS: Record<RateFactor, Record<RateChange['direction'], Explanati
     up: {
       title: 'Catalyst added',
       message:
-        'A catalyst provides a different pathway with a lower activation energy. Collisions are no more frequent, but more of them have enough energy. The catalyst is not used up.',
+        'It provides a different pathway with a lower activation energy, so more collisions have enough energy. It is not used up.',
     },
     down: {
       title: 'Catalyst removed',

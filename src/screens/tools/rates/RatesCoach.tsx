@@ -28,15 +28,15 @@ import { RateBars } from './RateBars';
 import { RateControls } from './RateControls';
 import { RateExplanation } from './RateExplanation';
 
-/** In a shorter window, pinned controls leave too little room for what they change. */
-const MIN_PINNED_CONTROLS_HEIGHT = 720;
+/** In a shorter window, pinned controls would cover the explanation. */
+const MIN_PINNED_CONTROLS_HEIGHT = 820;
 
 export function RatesCoach({ setup }: { setup?: CoachSetup }): ReactElement {
   const { getDrawing } = useContent();
   const { isWide, isNarrow } = useLayout();
   const { height, fontScale } = useWindowDimensions();
-  const hasPinnedControls =
-    !isWide && !isNarrow && height / fontScale >= MIN_PINNED_CONTROLS_HEIGHT;
+  const hasCurvePreview = !isWide && !isNarrow;
+  const hasPinnedControls = hasCurvePreview && height / fontScale >= MIN_PINNED_CONTROLS_HEIGHT;
   const [conditions, setConditions] = useState(() =>
     setup ? readRatesSetup(setup) : BASELINE_CONDITIONS,
   );
@@ -73,13 +73,27 @@ export function RatesCoach({ setup }: { setup?: CoachSetup }): ReactElement {
     />
   );
   const controls = <RateControls conditions={conditions} onChange={setLevel} />;
-  const bars = <RateBars multipliers={multipliers} />;
+  const bars = (
+    <RateBars multipliers={multipliers} previewGraph={hasCurvePreview ? graph : undefined} />
+  );
   return (
     <PanedScreen
       header={<CoachHeader coach="rates" action={resetButton} />}
-      footer={
+      footer={hasPinnedControls && controls}
+      first={
         <>
-          {hasPinnedControls && controls}
+          <ParticleBox conditions={drawnConditions} />
+          {!hasPinnedControls && controls}
+          <BelowFold>
+            {hasPinnedControls && bars}
+            <RateExplanation change={lastChange} />
+          </BelowFold>
+        </>
+      }
+      second={
+        <BelowFold>
+          {!hasPinnedControls && bars}
+          <FigureCard figure={graph} getDrawing={getDrawing} />
           <Row>
             <SaveWorkingButton
               working={{
@@ -89,22 +103,6 @@ export function RatesCoach({ setup }: { setup?: CoachSetup }): ReactElement {
               defaultLabel={formatConditions(conditions)}
             />
           </Row>
-        </>
-      }
-      first={
-        <>
-          <ParticleBox conditions={drawnConditions} />
-          {!hasPinnedControls && controls}
-          <BelowFold>
-            {!isWide && bars}
-            <RateExplanation change={lastChange} />
-          </BelowFold>
-        </>
-      }
-      second={
-        <BelowFold>
-          {isWide && bars}
-          <FigureCard figure={graph} getDrawing={getDrawing} />
         </BelowFold>
       }
     />
