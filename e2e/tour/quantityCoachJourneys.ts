@@ -83,6 +83,11 @@ export const QUANTITY_COACH_JOURNEYS: Journey[] = [
         typeText(/or formula/, 'CO2'),
         pressButton('Calculate'),
       ],
+      'moles-presentation-answer': [
+        pressButton('Show next step'),
+        pressButton('Show next step'),
+        pressButton('Show the answer'),
+      ],
       'concentration-presentation-missing-choice': [
         goBack(),
         pressButton('Concentration coach'),

@@ -57,7 +57,7 @@ export const TOOL_JOURNEYS: Journey[] = [
   },
   {
     scenes: {
-      'rates-baseline': [pressButton(/^Rates coach/)],
+      'rates-baseline': [pressButton(/^Rates coach/), waitForText('Save working')],
       'rates-catalyst': [pressSwitch('Catalyst')],
       'periodic-table': [goBack(), openTab('Tools'), pressButton('Periodic table')],
       'periodic-table-element-sheet': [pressButton(/^sodium/i)],
@@ -81,7 +81,7 @@ export const TOOL_JOURNEYS: Journey[] = [
         pressButton('Calculate'),
       ],
       'energy-presentation-answer': [pressButton('Show next step'), pressButton('Show the answer')],
-      'rates-presentation': [goBack(), pressButton(/^Rates coach/)],
+      'rates-presentation': [goBack(), pressButton(/^Rates coach/), waitForText('Save working')],
       'periodic-table-presentation': [goBack(), openTab('Tools'), pressButton('Periodic table')],
     },
   },

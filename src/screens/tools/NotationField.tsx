@@ -7,7 +7,7 @@ import type { Correction } from '../../types/chemistry';
 import type { Result } from '../../types/result';
 import { CorrectionChips } from './CorrectionChips';
 import { FormulaKeys } from './FormulaKeys';
-import { useIsSettled } from './useIsSettled';
+import { useIsTextIdle } from './useIsTextIdle';
 import { useKeyboardHideEffect } from './useKeyboardHideEffect';
 
 export type NotationFieldProps = { label: string; text: string; onTextChange(text: string): void };
@@ -33,10 +33,10 @@ export function NotationField({
 }: Props): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   const [cursorIndex, setCursorIndex] = useState<number>();
-  const isSettled = useIsSettled(text);
+  const isTextIdle = useIsTextIdle(text);
   useKeyboardHideEffect(() => setIsEditing(false));
 
-  const error = !reading.ok && text.trim() !== '' && (isSettled || !isEditing) && reading.error;
+  const error = !reading.ok && text.trim() !== '' && (isTextIdle || !isEditing) && reading.error;
   const isInvalid = error && !(error.isIncomplete && isEditing);
 
   function applyKey(nextText: string): void {

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { MAX_FONT_SCALE, Text } from '../../components/Text';
@@ -8,14 +8,18 @@ import { useTheme } from '../../theme/theme';
 
 const BADGE_SIZE = 26;
 
-type Props = { stepNumber: number; title: string; children: ReactNode };
+type Props = Pick<ViewProps, 'onLayout'> & {
+  stepNumber: number;
+  title: string;
+  children: ReactNode;
+};
 
-export function StepSection({ stepNumber, title, children }: Props): ReactElement {
-  const { colours } = useTheme();
+export function StepSection({ stepNumber, title, children, onLayout }: Props): ReactElement {
+  const { colours, textScale } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const badgeSize = BADGE_SIZE * Math.min(fontScale, MAX_FONT_SCALE);
+  const badgeSize = BADGE_SIZE * textScale * Math.min(fontScale, MAX_FONT_SCALE);
   return (
-    <Stack gap="md">
+    <Stack gap="md" onLayout={onLayout}>
       <Row>
         <View
           aria-hidden
@@ -28,11 +32,9 @@ export function StepSection({ stepNumber, title, children }: Props): ReactElemen
             {stepNumber}
           </Text>
         </View>
-        <Stack fills>
-          <Text role="heading" aria-level={2} preset="label">
-            {title}
-          </Text>
-        </Stack>
+        <Text role="heading" aria-level={2} preset="label" style={styles.title}>
+          {title}
+        </Text>
       </Row>
       {children}
     </Stack>
@@ -40,6 +42,7 @@ export function StepSection({ stepNumber, title, children }: Props): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  title: { flex: 1 },
   badge: {
     paddingHorizontal: 6,
     alignItems: 'center',

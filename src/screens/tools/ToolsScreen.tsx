@@ -11,12 +11,12 @@ import { useAppNavigation } from '../../providers/useAppNavigation';
 import { coachIdSchema, type CoachId } from '../../types/coachSetup';
 
 const COACH_SUMMARIES: Record<CoachId, string> = {
-  moles: 'Mass, Mᵣ, reacting masses and limiting reactants',
-  concentration: 'Solutions and titrations, step by step',
-  gasVolume: 'Volumes of gas at room temperature',
-  balancing: 'Any equation, with hints when you’re stuck',
+  moles: 'Masses, Mᵣ and mole ratios',
+  concentration: 'Solutions and titrations',
+  gasVolume: 'Gases at room temperature',
+  balancing: 'Any equation, with hints',
   rates: 'See why reactions speed up',
-  energy: 'Bond energies and reaction profiles',
+  energy: 'Bond energies and profiles',
 };
 
 export function ToolsScreen(): ReactElement {
@@ -50,7 +50,7 @@ export function ToolsScreen(): ReactElement {
             <ListCard>
               <ListRow
                 title="Periodic table"
-                subtitle="As printed in the exam, with an Mᵣ calculator"
+                subtitle="With an Mᵣ calculator"
                 leading={<IconTile icon="periodic-table" colour="pink" size={50} />}
                 onPress={() => navigation.navigate('PeriodicTable', { isExamMode: false })}
               />

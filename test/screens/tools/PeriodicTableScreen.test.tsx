@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getSpokenText } from '../../../src/helpers/text/getSpokenText';
 import { startQuestions } from '../../../src/store/startThunks';
 import { content } from '../../support/content';
 import { pressControl, renderApp, typeText } from '../../support/renderApp';
@@ -27,6 +28,15 @@ it('calculates Mᵣ with its sum and the percentages by mass', async () => {
 
   expect(screen.getByText('12 + (2 × 16) = 44')).toBeOnTheScreen();
   expect(screen.getByText('27.27%')).toBeOnTheScreen();
+});
+
+it('fills the empty calculator from an example formula', async () => {
+  await openFromTools();
+  await pressControl(/calculator$/);
+
+  await pressControl(getSpokenText('CuSO₄·5H₂O'));
+
+  expect(screen.getByTestId('result-value')).toHaveTextContent('249.5');
 });
 
 it('opens from a question without details or a calculator, and keeps the typed answer', async () => {

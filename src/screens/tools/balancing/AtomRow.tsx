@@ -31,12 +31,12 @@ export const AtomRow = memo(function AtomRow({
   reactantTotal,
   productTotal,
 }: TallyRow): ReactElement {
-  const { colours } = useTheme();
+  const { colours, textScale } = useTheme();
   const isMatched = reactantTotal === productTotal;
   const isCharge = quantity === 'charge';
   const largerTotal = Math.max(reactantTotal, productTotal);
   const hasDots = !isCharge && largerTotal <= MAX_DOT_COUNT;
-  const dotSize = largerTotal <= MAX_LARGE_DOT_COUNT ? 12 : 6;
+  const dotSize = (largerTotal <= MAX_LARGE_DOT_COUNT ? 12 : 6) * textScale;
   const dotStyle = {
     width: dotSize,
     height: dotSize,
@@ -67,7 +67,7 @@ export const AtomRow = memo(function AtomRow({
       <Icon
         name={isMatched ? 'check-circle' : 'not-equal-variant'}
         colour={isMatched ? 'success' : 'warning'}
-        size={20}
+        size={20 * textScale}
       />
       {renderSide(productTotal, 'row')}
     </View>

@@ -1,11 +1,10 @@
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View, type ScrollView } from 'react-native';
+import { useWindowDimensions, type ScrollView } from 'react-native';
 import { Button } from '../../../components/Button';
 import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { TwoPanes } from '../../../components/TwoPanes';
-import { useLayout } from '../../../components/useLayout';
 import { formatEquation } from '../../../helpers/chemistry/formatEquation';
 import { getBalanceStatus } from '../../../helpers/chemistry/getBalanceStatus';
 import {
@@ -19,6 +18,7 @@ import {
 import { useServices } from '../../../providers/ServicesProvider';
 import { useTheme } from '../../../theme/theme';
 import { CoachHeader } from '../CoachHeader';
+import { CollapsibleButton } from '../CollapsibleButton';
 import { SaveWorkingButton } from '../SaveWorkingButton';
 import { useScrollToEnd } from '../useScrollToEnd';
 import { AtomTable } from './AtomTable';
@@ -46,7 +46,6 @@ type Props = { initialState: BalancingState; onEdit(text: string): void };
 export function BalancingWorkspace({ initialState, onEdit }: Props): ReactElement {
   const { haptics } = useServices();
   const { isMotionReduced } = useTheme();
-  const { isNarrow } = useLayout();
   const { height, fontScale } = useWindowDimensions();
   const isShort = height / fontScale < MIN_UNSCROLLED_HINT_HEIGHT;
   const steppersTopRef = useRef(0);
@@ -99,12 +98,10 @@ export function BalancingWorkspace({ initialState, onEdit }: Props): ReactElemen
       header={HEADER}
       footer={
         <DoubleTapGuard>
-          <Row gap="md">
-            <Button
+          <Row align="stretch">
+            <CollapsibleButton
               label="New equation"
-              variant="secondary"
-              icon={isNarrow ? 'playlist-plus' : undefined}
-              isIconOnly={isNarrow}
+              icon="playlist-plus"
               onPress={() => onEdit('')}
             />
             {status === 'balanced' ? saveButton : nextStepButton}
@@ -118,18 +115,15 @@ export function BalancingWorkspace({ initialState, onEdit }: Props): ReactElemen
             <EquationBar text={equationText} onPress={() => onEdit(equationText)} />
             <EquationNotices equation={equation} analysis={analysis} isClamped={isClamped} />
             {!isOverLimit && (
-              <View
+              <CoefficientSteppers
+                equation={equation}
+                coefficients={coefficients}
+                highlightedIndex={isSpeciesNamed ? hint.speciesIndex : undefined}
+                onStep={changeCoefficient}
                 onLayout={({ nativeEvent }) => {
                   steppersTopRef.current = nativeEvent.layout.y;
                 }}
-              >
-                <CoefficientSteppers
-                  equation={equation}
-                  coefficients={coefficients}
-                  highlightedIndex={isSpeciesNamed ? hint.speciesIndex : undefined}
-                  onStep={changeCoefficient}
-                />
-              </View>
+              />
             )}
             {shownHint && <HintCallout shownHint={shownHint} onApply={() => setState(applyHint)} />}
           </>

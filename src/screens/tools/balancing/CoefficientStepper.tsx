@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
 import { useChangeAnnouncement } from '../../../components/useChangeAnnouncement';
@@ -27,16 +27,23 @@ export const CoefficientStepper = memo(function CoefficientStepper({
   isHighlighted,
   onStep,
 }: Props): ReactElement {
-  const { colours } = useTheme();
-  const { isNarrow } = useLayout();
+  const { colours, isPresenting } = useTheme();
+  const { isNarrow, isWide } = useLayout();
+  const { fontScale } = useWindowDimensions();
   const spokenFormula = formatForSpeech(formula);
   const valueLabel = `${value} in front of ${spokenFormula}`;
   useChangeAnnouncement(valueLabel);
   const preset = isNarrow ? 'label' : 'equation';
+  // Presentation mode already scales the presets.
+  const formulaStyle = isWide && !isPresenting && styles.largeFormula;
   return (
     <View style={styles.term}>
       {operator && (
-        <Text preset={preset} colour="textMuted" style={{ paddingHorizontal: isNarrow ? 3 : 5 }}>
+        <Text
+          preset={preset}
+          colour="textMuted"
+          style={[formulaStyle, { paddingHorizontal: (isNarrow ? 3 : 5) * fontScale }]}
+        >
           {operator}
         </Text>
       )}
@@ -44,7 +51,8 @@ export const CoefficientStepper = memo(function CoefficientStepper({
         <View
           style={[
             styles.control,
-            !isNarrow && styles.roomyControl,
+            !isNarrow && styles.paddedControl,
+            isWide && styles.wideControl,
             isHighlighted
               ? { backgroundColor: colours.selected, borderColor: colours.primary }
               : { backgroundColor: colours.surface, borderColor: colours.border },
@@ -57,7 +65,7 @@ export const CoefficientStepper = memo(function CoefficientStepper({
             isDisabled={value === MAX_COEFFICIENT}
             onPress={() => onStep(speciesIndex, 1)}
           />
-          <Text preset="subtitle" colour="primary" aria-label={valueLabel}>
+          <Text preset={isWide ? 'display' : 'subtitle'} colour="primary" aria-label={valueLabel}>
             {value}
           </Text>
           <IconButton
@@ -68,7 +76,9 @@ export const CoefficientStepper = memo(function CoefficientStepper({
             onPress={() => onStep(speciesIndex, -1)}
           />
         </View>
-        <Text preset={preset}>{formula}</Text>
+        <Text preset={preset} style={formulaStyle}>
+          {formula}
+        </Text>
       </View>
     </View>
   );
@@ -78,5 +88,7 @@ const styles = StyleSheet.create({
   term: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%' },
   species: { flexShrink: 1, alignItems: 'center', gap: SPACING.xs },
   control: { alignItems: 'center', borderWidth: 1, borderRadius: RADII.control },
-  roomyControl: { paddingHorizontal: 6 },
+  paddedControl: { paddingHorizontal: 6 },
+  wideControl: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  largeFormula: { fontSize: 28, lineHeight: 40 },
 });

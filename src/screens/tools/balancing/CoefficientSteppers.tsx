@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { formatFormula } from '../../../helpers/chemistry/formatFormula';
 import { SPACING } from '../../../theme/metrics';
 import type { Equation, Formula } from '../../../types/chemistry';
@@ -10,6 +10,7 @@ type Props = {
   coefficients: number[];
   highlightedIndex: number | undefined;
   onStep(speciesIndex: number, increment: number): void;
+  onLayout(event: LayoutChangeEvent): void;
 };
 
 /** Wraps at the arrow first, and between species only where a side is still too wide. */
@@ -18,6 +19,7 @@ export function CoefficientSteppers({
   coefficients,
   highlightedIndex,
   onStep,
+  onLayout,
 }: Props): ReactElement {
   const renderSide = (species: Formula[], startIndex: number, prefix?: string): ReactElement => (
     <View style={[styles.row, styles.side]}>
@@ -35,7 +37,7 @@ export function CoefficientSteppers({
     </View>
   );
   return (
-    <View style={styles.row}>
+    <View style={styles.row} onLayout={onLayout}>
       {renderSide(reactants, 0)}
       {renderSide(products, reactants.length, isReversible ? '⇌' : '→')}
     </View>

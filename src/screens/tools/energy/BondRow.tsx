@@ -11,6 +11,7 @@ import {
   removeBond,
 } from '../../../helpers/coaches/energy/energyForm';
 import { CONTROL_HEIGHT, SPACING } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/theme';
 import type { BondSide } from '../../../types/energy';
 import { EnergyInput } from './EnergyInput';
 import { EnergyIssueMessage } from './EnergyIssueMessage';
@@ -18,11 +19,13 @@ import type { EnergyEditor } from './useEnergyEditor';
 
 /** Above this font scale, the bond's name needs a line of its own. */
 const MAX_SINGLE_LINE_FONT_SCALE = 1.2;
+const MIN_NAME_WIDTH = 64;
 
 type Props = { editor: EnergyEditor; side: BondSide; bond: string; hasHeadings: boolean };
 
 export function BondRow({ editor, side, bond, hasHeadings }: Props): ReactElement {
   const { form } = editor;
+  const { textScale } = useTheme();
   const isSingleLine = useWindowDimensions().fontScale <= MAX_SINGLE_LINE_FONT_SCALE;
   const countName = getCountName(bond, side);
   const energyName = getEnergyName(bond);
@@ -36,7 +39,7 @@ export function BondRow({ editor, side, bond, hasHeadings }: Props): ReactElemen
       </Text>
     );
   const bondName = (
-    <Stack fills style={[styles.cell, styles.bondName]}>
+    <Stack fills style={[styles.cell, { minWidth: MIN_NAME_WIDTH * textScale }]}>
       <Text preset="equation" numberOfLines={1}>
         {bond}
       </Text>
@@ -99,7 +102,6 @@ export function BondRow({ editor, side, bond, hasHeadings }: Props): ReactElemen
 
 const styles = StyleSheet.create({
   cell: { minHeight: CONTROL_HEIGHT, justifyContent: 'center' },
-  bondName: { minWidth: 64 },
   energy: { flex: 1.4 },
   unknown: { paddingLeft: SPACING.lg },
   remove: { marginLeft: -SPACING.sm, marginRight: -SPACING.md },

@@ -5,7 +5,7 @@ import { listEnergyFields } from '../../../helpers/coaches/energy/listEnergyFiel
 import { solveEnergyForm } from '../../../helpers/coaches/energy/solveEnergyForm';
 import type { CoachSetup } from '../../../types/coachSetup';
 import type { EnergyForm, EnergyIssue, EnergySolution } from '../../../types/energy';
-import { useIsSettled } from '../useIsSettled';
+import { useIsTextIdle } from '../useIsTextIdle';
 import { useKeyboardHideEffect } from '../useKeyboardHideEffect';
 
 export type EnergyEditor = {
@@ -28,13 +28,13 @@ export function useEnergyEditor(setup: CoachSetup | undefined): EnergyEditor {
 
   const outcome = useMemo(() => solveEnergyForm(form), [form]);
   const issues = outcome.ok ? {} : outcome.error;
-  const isSettled = useIsSettled(JSON.stringify(form.texts));
+  const isTextIdle = useIsTextIdle(JSON.stringify(form.texts));
   return {
     form,
     solution: outcome.ok ? outcome.value : undefined,
     issues,
     getFieldIssue: name =>
-      form.texts[name] === undefined || (name === activeName && !isSettled)
+      form.texts[name] === undefined || (name === activeName && !isTextIdle)
         ? undefined
         : issues[name],
     activeName: listEnergyFields(form).find(({ name }) => name === activeName)?.name,

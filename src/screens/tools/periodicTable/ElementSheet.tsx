@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../../components/Card';
 import { SceneFigureView } from '../../../components/figures/SceneFigureView';
 import { ListCard } from '../../../components/ListCard';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { MIN_LAYOUT_WIDTH } from '../../../helpers/figures/getFigureViewport';
 import {
   describeElementKind,
   describeGroup,
@@ -14,13 +15,15 @@ import {
 import { SPACING } from '../../../theme/metrics';
 import type { ChemicalElement } from '../../../types/elements';
 
-const DIAGRAM_WIDTH = 160;
+/** Above this font scale, the enlarged diagram needs the sheet's full width. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.2;
 
 type Props = { element: ChemicalElement; onClose(): void };
 
 /** Has no neutron count, because Aᵣ is an average over isotopes and not a mass number. */
 export function ElementSheet({ element, onClose }: Props): ReactElement {
   const { symbol, name, atomicNumber, relativeAtomicMass, massNumber, period } = element;
+  const isSingleRow = useWindowDimensions().fontScale <= MAX_SINGLE_ROW_FONT_SCALE;
   const shells = listElectronShells(atomicNumber);
   const facts = Object.entries({
     'Atomic number (protons)': atomicNumber,
@@ -33,8 +36,8 @@ export function ElementSheet({ element, onClose }: Props): ReactElement {
 
   return (
     <Sheet title={name.charAt(0).toUpperCase() + name.slice(1)} onClose={onClose}>
-      <Row gap="md" align="stretch">
-        <Card colour="hero" style={styles.symbolCard}>
+      <Row gap="md" align="stretch" style={!isSingleRow && styles.stacked}>
+        <Card colour="hero" style={[styles.symbolCard, isSingleRow && styles.fill]}>
           <Text preset="result" colour="onHero">
             {symbol}
           </Text>
@@ -43,9 +46,9 @@ export function ElementSheet({ element, onClose }: Props): ReactElement {
           </Text>
         </Card>
         {shells && (
-          <Card aria-hidden style={styles.diagramCard}>
+          <Card style={styles.diagramCard}>
             <SceneFigureView
-              width={DIAGRAM_WIDTH}
+              width={MIN_LAYOUT_WIDTH}
               figure={{
                 kind: 'electronShells',
                 description: `Electron shells of ${name}`,
@@ -70,14 +73,15 @@ export function ElementSheet({ element, onClose }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  stacked: { flexDirection: 'column' },
+  fill: { flex: 1 },
   symbolCard: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 0,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
   },
-  diagramCard: { justifyContent: 'center', padding: SPACING.sm },
+  diagramCard: { alignItems: 'center', justifyContent: 'center', padding: SPACING.sm },
   factLabel: { flexShrink: 1 },
   fact: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -37,7 +37,7 @@ export function MassBreakdown({ formula }: { formula: Formula }): ReactElement {
             <Stack key={symbol} gap="xs">
               <Row wraps justify="space-between">
                 <Text preset="label">{symbol}</Text>
-                <Text preset="secondary" colour="textMuted">
+                <Text preset="secondary" colour="textMuted" style={{ flexShrink: 1 }}>
                   {`${relativeMass} ÷ ${mass.value} × 100 = `}
                   <Text preset="label">{`${formatResult(percentage, decimalPlaces)}%`}</Text>
                 </Text>

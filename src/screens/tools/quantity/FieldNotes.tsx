@@ -11,7 +11,7 @@ import type { QuantityEditor } from './useQuantityEditor';
 
 type Props = { state: FieldState; feedback: FieldFeedback; editor: QuantityEditor };
 
-/** A field's message, and the one-tap ways to deal with it. */
+/** A field's message, and its one-tap actions. */
 export function FieldNotes({ state, feedback: { tone, message }, editor }: Props): ReactElement {
   return (
     <>

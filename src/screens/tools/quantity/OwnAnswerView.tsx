@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Callout } from '../../../components/Callout';
 import { NumberField } from '../../../components/NumberField';
-import { Stack } from '../../../components/Stack';
 import { UnitPicker } from '../../../components/UnitPicker';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import { RESULT_FIGURE_COUNT } from '../../../helpers/coaches/quantity/solveQuantitySetup';
@@ -20,7 +19,7 @@ export function OwnAnswerView({ ownAnswer, expectedUnit, onFocus }: Props): Reac
     marking && (marking.mistake ? describeMistake(marking.mistake) : UNDIAGNOSED_ADVICE);
   useAnnouncement(advice && `Not quite. ${advice}`);
   return (
-    <Stack gap="md">
+    <>
       <NumberField
         label={`Your answer, to ${RESULT_FIGURE_COUNT} significant figures`}
         value={draft.text}
@@ -40,6 +39,6 @@ export function OwnAnswerView({ ownAnswer, expectedUnit, onFocus }: Props): Reac
         onFocus={onFocus}
       />
       {advice && <Callout tone="error" icon="close-circle" title="Not quite" message={advice} />}
-    </Stack>
+    </>
   );
 }

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { Keyboard, View, type ScrollView } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 import { BelowFold } from '../../../components/BelowFold';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
@@ -91,23 +91,19 @@ export function QuantityCoach({ coach, setup }: Props): ReactElement {
             onStartAgain={startAgain}
           />
         }
-        first={
-          <View onLayout={measureSetup}>
-            <SetupSteps coach={coach} form={form} editor={editor} />
-          </View>
-        }
+        first={<SetupSteps coach={coach} form={form} editor={editor} onLayout={measureSetup} />}
         second={
           <BelowFold>
-            <View key={phase} onLayout={scrollToWorking}>
-              <WorkingSection
-                phase={phase}
-                route={form.route}
-                solution={solution}
-                reveal={reveal}
-                ownAnswer={ownAnswer}
-                onAnswerFocus={() => editor.activateField(OWN_ANSWER_FIELD)}
-              />
-            </View>
+            <WorkingSection
+              key={phase}
+              phase={phase}
+              route={form.route}
+              solution={solution}
+              reveal={reveal}
+              ownAnswer={ownAnswer}
+              onAnswerFocus={() => editor.activateField(OWN_ANSWER_FIELD)}
+              onLayout={scrollToWorking}
+            />
           </BelowFold>
         }
       />

@@ -7,6 +7,7 @@ import { UnitPicker } from '../../../components/UnitPicker';
 import { useLayout } from '../../../components/useLayout';
 import { FIELDS } from '../../../helpers/coaches/quantity/fields';
 import { SPACING } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/theme';
 import type { FieldState } from '../../../types/quantityCoach';
 import { FieldNotes } from './FieldNotes';
 import { useFieldFeedback } from './useFieldFeedback';
@@ -41,13 +42,14 @@ function FieldTrailing({ state, editor }: Props): ReactElement | null {
 
 /** One known quantity, with its unit, its realism check and, for a formula, its sum. */
 export function QuantityField({ state, speciesText, editor }: Props): ReactElement {
+  const { textScale } = useTheme();
   const { isNarrow } = useLayout();
   const feedback = useFieldFeedback(state, editor);
   const { field, text, formula } = state;
   const isFormulaMass = field === FIELDS.relativeFormulaMass;
   const minWidth = field.name === FIELDS.concentration.name ? MIN_WIDTH_WITH_LONG_UNIT : MIN_WIDTH;
   return (
-    <Stack gap="sm" style={[styles.field, { flexBasis: isNarrow ? '100%' : minWidth }]}>
+    <Stack gap="sm" style={[styles.field, { flexBasis: isNarrow ? '100%' : minWidth * textScale }]}>
       <NumberField
         label={speciesText ? `${field.label} of ${speciesText}` : field.label}
         value={text}

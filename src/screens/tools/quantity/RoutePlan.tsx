@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../../components/Card';
 import { NumberedSteps } from '../../../components/NumberedSteps';
-import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { createRearrangementStep } from '../../../helpers/coaches/quantity/applyRelationship';
+import { SPACING } from '../../../theme/metrics';
 import type { RouteDefinition } from '../../../types/quantityCoach';
 import { StepCard } from './StepCard';
 
@@ -13,13 +13,11 @@ export function RoutePlan({ route }: { route: RouteDefinition }): ReactElement {
     return <StepCard step={createRearrangementStep(route.relationship)} />;
   }
   return (
-    <Card>
+    <Card style={{ gap: SPACING.md }}>
       <Text role="heading" aria-level={3} preset="secondaryLabel" colour="primary">
         The plan
       </Text>
-      <Stack gap="md">
-        <NumberedSteps steps={route.plan} />
-      </Stack>
+      <NumberedSteps steps={route.plan} />
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 import { ChoiceChips } from '../../../components/ChoiceChips';
 import { Row } from '../../../components/Row';
 import { Stack } from '../../../components/Stack';
@@ -9,10 +10,10 @@ import { TITRE_SOURCE_INPUT } from '../../../helpers/coaches/quantity/readQuanti
 import { findSpecies } from '../../../helpers/coaches/quantity/readReaction';
 import type { FieldState, QuantityCoachId, QuantityForm } from '../../../types/quantityCoach';
 import { FormulaKeys } from '../FormulaKeys';
+import { StepSection } from '../StepSection';
 import { BuretteReadings } from './BuretteReadings';
 import { QuantityField } from './QuantityField';
 import { ReactionPicker } from './ReactionPicker';
-import { StepSection } from '../StepSection';
 import type { QuantityEditor } from './useQuantityEditor';
 
 const TITRE_SOURCES = [
@@ -20,10 +21,15 @@ const TITRE_SOURCES = [
   { value: 'mean', label: 'Mean titre' },
 ];
 
-type Props = { coach: QuantityCoachId; form: QuantityForm; editor: QuantityEditor };
+type Props = {
+  coach: QuantityCoachId;
+  form: QuantityForm;
+  editor: QuantityEditor;
+  onLayout(event: LayoutChangeEvent): void;
+};
 
 /** The first two steps: the unknown, then the route and its known values. */
-export function SetupSteps({ coach, form, editor }: Props): ReactElement {
+export function SetupSteps({ coach, form, editor, onLayout }: Props): ReactElement {
   const { unknown, route, reaction, fields, buretteTable } = form;
   const titre = fields.find(state => state.field === FIELDS.titre);
   const formulaMass = fields.find(state => state.field === FIELDS.relativeFormulaMass);
@@ -36,7 +42,7 @@ export function SetupSteps({ coach, form, editor }: Props): ReactElement {
     />
   );
   return (
-    <Stack gap="xl">
+    <Stack gap="xl" onLayout={onLayout}>
       <StepSection stepNumber={1} title="What are you finding?">
         <ChoiceChips
           label="What are you finding?"

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { Callout } from '../../../components/Callout';
-import { FieldMessage } from '../../../components/FieldMessage';
-import { Stack } from '../../../components/Stack';
 import type { RevealedSteps } from '../../../components/useRevealedSteps';
 import { describeResult } from '../../../helpers/coaches/quantity/describeResult';
-import { UNLIKELY_VALUE_MESSAGE } from '../../../helpers/coaches/quantity/quantities';
 import { formatResult } from '../../../helpers/numbers/formatResult';
 import { useAppSelector } from '../../../providers/StoreProvider';
 import type { QuantitySolution } from '../../../types/quantityCoach';
 import { ResultCard } from '../ResultCard';
+import { UnlikelyValueNotice } from '../UnlikelyValueNotice';
 import { StepCard } from './StepCard';
 
 type Props = { solution: QuantitySolution; tip: string; reveal: RevealedSteps };
@@ -16,10 +14,10 @@ type Props = { solution: QuantitySolution; tip: string; reveal: RevealedSteps };
 export function SolutionView({ solution, tip, reveal }: Props): ReactElement {
   const decimalPlaces = useAppSelector(state => state.settings.displayDp);
   const { title, result, steps, conclusion, isUnlikely } = solution;
-  // The first step is always on show, so the last tap reveals the result.
+  // The first step is always visible, so the last tap reveals the result.
   const { visibleCount, isComplete } = reveal;
   return (
-    <Stack gap="md">
+    <>
       {steps.slice(0, visibleCount + 1).map((step, index) => (
         <StepCard key={index} step={step} />
       ))}
@@ -33,10 +31,10 @@ export function SolutionView({ solution, tip, reveal }: Props): ReactElement {
               conclusion ? `${describeResult(result)}\n**${conclusion}**` : describeResult(result)
             }
           />
-          {isUnlikely && <FieldMessage tone="warning" message={UNLIKELY_VALUE_MESSAGE} />}
+          {isUnlikely && <UnlikelyValueNotice />}
           <Callout tone="tip" title="For next time" message={tip} />
         </>
       )}
-    </Stack>
+    </>
   );
 }

@@ -1,20 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { useLayout } from '../../../components/useLayout';
+import { CollapsibleButton } from '../CollapsibleButton';
 
 type Props = { needsConfirmation: boolean; onStartAgain(): void };
 
 export function StartAgainButton({ needsConfirmation, onStartAgain }: Props): ReactElement {
-  const { isNarrow } = useLayout();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Button
+      <CollapsibleButton
         label="Start again"
-        variant="secondary"
-        icon={isNarrow ? 'restart' : undefined}
-        isIconOnly={isNarrow}
+        icon="restart"
         onPress={needsConfirmation ? () => setIsConfirming(true) : onStartAgain}
       />
       {isConfirming && (

@@ -17,10 +17,12 @@ function useWorkingPreset(): TextPresetName {
   return useLayout().isNarrow ? 'label' : 'equation';
 }
 
-function Product({ factors }: { factors: Operand[] }): ReactElement {
+type ProductProps = { factors: Operand[]; isInFraction?: boolean };
+
+function Product({ factors, isInFraction }: ProductProps): ReactElement {
   const preset = useWorkingPreset();
   return (
-    <Text preset={preset} align="center" style={styles.shrink}>
+    <Text preset={preset} align="center" style={isInFraction ? styles.fractionPart : styles.shrink}>
       {factors.map(({ text, position }, index) => (
         <Fragment key={index}>
           {index > 0 && ' × '}
@@ -40,13 +42,9 @@ function ExpressionView({ factors, divisor }: Expression): ReactElement {
   }
   return (
     <Stack style={styles.shrink}>
-      <View style={styles.fractionPart}>
-        <Product factors={factors} />
-      </View>
+      <Product factors={factors} isInFraction />
       <View style={[styles.fractionBar, { backgroundColor: colours.text }]} />
-      <View style={styles.fractionPart}>
-        <Product factors={[divisor]} />
-      </View>
+      <Product factors={[divisor]} isInFraction />
     </Stack>
   );
 }
@@ -56,16 +54,14 @@ export function WorkingLineView({ line }: { line: WorkingLine }): ReactElement {
   const preset = useWorkingPreset();
   const text = formatWorkingLine(line);
   return (
-    <View accessible role="img" aria-label={formatForSpeech(text)}>
-      <Row justify="center" wraps>
-        {line.map((expression, index) => (
-          <Row key={index} style={styles.term}>
-            {index > 0 && <Text preset={preset}>=</Text>}
-            <ExpressionView {...expression} />
-          </Row>
-        ))}
-      </Row>
-    </View>
+    <Row accessible role="img" aria-label={formatForSpeech(text)} justify="center" wraps>
+      {line.map((expression, index) => (
+        <Row key={index} style={styles.term}>
+          {index > 0 && <Text preset={preset}>=</Text>}
+          <ExpressionView {...expression} />
+        </Row>
+      ))}
+    </Row>
   );
 }
 

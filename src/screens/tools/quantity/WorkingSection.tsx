@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 import { Callout } from '../../../components/Callout';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../components/useAnnouncement';
@@ -8,10 +9,10 @@ import type {
   QuantitySolution,
   RouteDefinition,
 } from '../../../types/quantityCoach';
+import { StepSection } from '../StepSection';
 import { OwnAnswerView } from './OwnAnswerView';
 import { RoutePlan } from './RoutePlan';
 import { SolutionView } from './SolutionView';
-import { StepSection } from '../StepSection';
 import type { OwnAnswer } from './useOwnAnswer';
 
 type Props = {
@@ -21,6 +22,7 @@ type Props = {
   reveal: RevealedSteps;
   ownAnswer: OwnAnswer;
   onAnswerFocus(): void;
+  onLayout(event: LayoutChangeEvent): void;
 };
 
 /** The third step: the method, then the learner's own answer or the full working. */
@@ -31,11 +33,16 @@ export function WorkingSection({
   reveal,
   ownAnswer,
   onAnswerFocus,
+  onLayout,
 }: Props): ReactElement {
   useAnnouncement(phase === 'solved' ? 'Correct' : undefined);
   const isWorkingShown = phase === 'revealed' || phase === 'solved';
   return (
-    <StepSection stepNumber={3} title={route.plan ? 'Work it through' : 'Rearrange and substitute'}>
+    <StepSection
+      stepNumber={3}
+      title={route.plan ? 'Work it through' : 'Rearrange and substitute'}
+      onLayout={onLayout}
+    >
       {phase === 'solved' && (
         <Callout tone="success" title="Correct" message="Now compare your working with this." />
       )}
