@@ -9,13 +9,13 @@ import { SPACING } from '../../theme/metrics';
 import type { ScreenProps } from '../../types/routes';
 import { AboutSummary } from './AboutSummary';
 import { LicenceRow } from './LicenceRow';
-import licences from './licences.json';
+import licenceIndex from './licences.json';
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
   return (
     <Screen hasList header={<Header title="About" onBack={navigation.goBack} />}>
       <CardList
-        items={licences}
+        items={licenceIndex.licences}
         getKey={licence => licence.name}
         renderItem={licence => <LicenceRow {...licence} />}
         header={

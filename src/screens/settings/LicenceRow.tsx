@@ -4,8 +4,9 @@ import { Sheet } from '../../components/Sheet';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { Licence } from '../../types/licences';
+import licenceIndex from './licences.json';
 
-export function LicenceRow({ name, licenceId, paragraphs }: Licence): ReactElement {
+export function LicenceRow({ name, licenceId, paragraphIndices }: Licence): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -14,9 +15,9 @@ export function LicenceRow({ name, licenceId, paragraphs }: Licence): ReactEleme
         <Sheet title="Licence" onClose={() => setIsOpen(false)}>
           <Stack gap="md">
             <Text preset="label">{name}</Text>
-            {paragraphs.map((paragraph, index) => (
+            {paragraphIndices.map((paragraphIndex, index) => (
               <Text key={index} preset="secondary" colour="textMuted">
-                {paragraph}
+                {licenceIndex.paragraphs[paragraphIndex]}
               </Text>
             ))}
           </Stack>
