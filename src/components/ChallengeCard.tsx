@@ -11,6 +11,7 @@ import { Flask } from './Flask';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useDetailSeparator } from './useDetailSeparator';
 import { useLayout } from './useLayout';
 
 const WORDING: Record<ChallengeStatus, { status: string; action: string }> = {
@@ -23,10 +24,11 @@ type Props = { status: ChallengeStatus; answerCount: number; onPress(): void };
 
 export function ChallengeCard({ status, answerCount, onPress }: Props): ReactElement {
   const { isPresenting } = useTheme();
-  const { isNarrow } = useLayout();
+  const { isNarrow, isTextOversized } = useLayout();
+  const separator = useDetailSeparator();
   const reward = isPresenting
     ? ''
-    : ` · up\u00A0to\u00A0${calculateChallengeXp(CHALLENGE_QUESTION_COUNT)}\u00A0XP`;
+    : `${separator}up\u00A0to\u00A0${calculateChallengeXp(CHALLENGE_QUESTION_COUNT)}\u00A0XP`;
   const detail = {
     notStarted: `${CHALLENGE_QUESTION_COUNT} questions${reward}`,
     inProgress: `${answerCount} of ${CHALLENGE_QUESTION_COUNT} answered`,
@@ -59,10 +61,14 @@ export function ChallengeCard({ status, answerCount, onPress }: Props): ReactEle
             />
           </View>
         </Stack>
-        <Flask
-          fraction={status === 'done' ? 1 : 0.25 + (0.75 * answerCount) / CHALLENGE_QUESTION_COUNT}
-          height={isNarrow ? 84 : 118}
-        />
+        {!isTextOversized && (
+          <Flask
+            fraction={
+              status === 'done' ? 1 : 0.25 + (0.75 * answerCount) / CHALLENGE_QUESTION_COUNT
+            }
+            height={isNarrow ? 84 : 118}
+          />
+        )}
       </Row>
     </Card>
   );

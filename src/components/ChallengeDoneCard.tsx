@@ -7,6 +7,7 @@ import { Flask } from './Flask';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { useCountUp } from './useCountUp';
+import { useLayout } from './useLayout';
 
 type Props = {
   streak: number;
@@ -22,6 +23,7 @@ function CountedXp({ xp }: { xp: number }): string {
 
 export function ChallengeDoneCard({ streak, result, isCelebrating }: Props): ReactElement {
   const { isPresenting } = useTheme();
+  const separator = useLayout().isTextOversized ? '\n' : ' · ';
   return (
     <Card colour="hero" style={styles.card}>
       {!isPresenting && <Bubbles isRising={isCelebrating} />}
@@ -32,7 +34,7 @@ export function ChallengeDoneCard({ streak, result, isCelebrating }: Props): Rea
         </Text>
         {result && (
           <Text colour="onHeroMuted" align="center">
-            {`${result.score} of ${result.questionCount} correct${isPresenting ? '' : ' · '}`}
+            {`${result.score} of ${result.questionCount} correct${isPresenting ? '' : separator}`}
             {!isPresenting && (
               <Text preset="label" colour="accent">
                 {isCelebrating ? <CountedXp xp={result.xpEarned} /> : `+${result.xpEarned}\u00A0XP`}

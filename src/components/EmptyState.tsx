@@ -7,6 +7,8 @@ import { Flask } from './Flask';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
+const MAX_TEXT_WIDTH = 340;
+
 type Props = {
   title: string;
   message: string;
@@ -23,14 +25,14 @@ export function EmptyState({
   isCompact,
   onAction,
 }: Props): ReactElement {
-  const { colours } = useTheme();
+  const { colours, textScale } = useTheme();
   const size = isCompact ? 96 : 160;
   return (
     <Stack gap="lg" isCentred style={[styles.container, !isCompact && styles.fullHeight]}>
       <View style={[styles.circle, { width: size, height: size, backgroundColor: colours.hero }]}>
         <Flask fraction={0} height={size * 0.6} />
       </View>
-      <Stack gap="sm" style={styles.texts}>
+      <Stack gap="sm" style={{ maxWidth: MAX_TEXT_WIDTH * textScale }}>
         <Text
           role="heading"
           aria-level={2}
@@ -58,6 +60,5 @@ const styles = StyleSheet.create({
   container: { paddingVertical: SPACING.xxl },
   fullHeight: { flexGrow: 1, justifyContent: 'center' },
   circle: { borderRadius: RADII.pill, alignItems: 'center', justifyContent: 'center' },
-  texts: { maxWidth: 340 },
   action: { minWidth: 190, maxWidth: '100%' },
 });

@@ -4,8 +4,8 @@ import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';
 import { useTheme } from '../theme/theme';
 
 const OUTLINE = 'M37 16V50L8 104Q3 116 16 116H84Q97 116 92 104L63 50V16';
-const EMPTY_LEVEL = 104;
-const FULL_LEVEL = 46;
+const EMPTY_SURFACE_Y = 104;
+const FULL_SURFACE_Y = 46;
 const LIQUID_BUBBLES = [
   [38, 96, 5.5],
   [57, 84, 3.5],
@@ -34,7 +34,7 @@ type Props = {
 export const Flask = memo(function Flask({ fraction, height = 112 }: Props): ReactElement {
   const { colours } = useTheme();
   const clipId = useId();
-  const level = EMPTY_LEVEL + (FULL_LEVEL - EMPTY_LEVEL) * fraction;
+  const surfaceY = EMPTY_SURFACE_Y + (FULL_SURFACE_Y - EMPTY_SURFACE_Y) * fraction;
   return (
     <View aria-hidden>
       <Svg width={(height * 100) / 120} height={height} viewBox="0 0 100 120">
@@ -45,7 +45,7 @@ export const Flask = memo(function Flask({ fraction, height = 112 }: Props): Rea
         </Defs>
         <Path d={OUTLINE} fill={colours.onHero} fillOpacity={0.09} />
         <G clipPath={`url(#${clipId})`}>
-          <Path d={`M0 ${level}q25 -7 50 0t50 0V120H0Z`} fill={colours.accent} />
+          <Path d={`M0 ${surfaceY}q25 -7 50 0t50 0V120H0Z`} fill={colours.accent} />
         </G>
         <Path d={createCirclesPath(LIQUID_BUBBLES)} fill={colours.onHero} fillOpacity={0.7} />
         <Path d={createCirclesPath(RISING_BUBBLES)} fill={colours.accent} />

@@ -3,6 +3,7 @@ import { formatCount } from '../helpers/text/formatCount';
 import { IconTile } from './IconTile';
 import { ListCard } from './ListCard';
 import { ListRow } from './ListRow';
+import { useLayout } from './useLayout';
 
 type Props = {
   hasUnfinishedQuiz: boolean;
@@ -21,6 +22,7 @@ export function PendingQuizCard({
   onResume,
   onReview,
 }: Props): ReactElement | null {
+  const { isNarrow } = useLayout();
   if (!hasUnfinishedQuiz && reviewCount === 0 && !children) {
     return null;
   }
@@ -29,7 +31,7 @@ export function PendingQuizCard({
       {hasUnfinishedQuiz ? (
         <ListRow
           title="Finish your quiz"
-          subtitle="Carry on where you stopped"
+          subtitle="Your answers are kept"
           leading={<IconTile icon="play" />}
           onPress={onResume}
         />
@@ -37,7 +39,7 @@ export function PendingQuizCard({
         reviewCount > 0 && (
           <ListRow
             title={`${formatCount(reviewCount, 'question')} to review`}
-            subtitle="Due today, before you forget"
+            subtitle={isNarrow ? 'Due today' : 'Due today, before you forget'}
             leading={<IconTile icon="history" />}
             onPress={onReview}
           />

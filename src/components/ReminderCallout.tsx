@@ -14,8 +14,8 @@ export function ReminderCallout({ problem, onResolve, onDismiss }: Props): React
   return (
     <Callout tone="warning" icon="bell-off-outline" title={title} message={advice}>
       <ChipRow>
-        <Chip label={actionLabel} onPress={onResolve} />
-        <Chip label="Not now" onPress={onDismiss} />
+        <Chip grows label={actionLabel} onPress={onResolve} />
+        <Chip grows label="Not now" onPress={onDismiss} />
       </ChipRow>
     </Callout>
   );

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTheme } from '../theme/theme';
 import { ConfirmSheet } from './ConfirmSheet';
-import { IconTile } from './IconTile';
 import { ListCard } from './ListCard';
 import { ListRow } from './ListRow';
+import { OptionalIconTile } from './OptionalIconTile';
 
 /** Calls `onReset` only after the learner confirms. */
 export function ResetProgressButton({ onReset }: { onReset(): void }): ReactElement {
@@ -21,7 +21,7 @@ export function ResetProgressButton({ onReset }: { onReset(): void }): ReactElem
         <ListRow
           title="Reset all progress"
           subtitle="Start afresh"
-          leading={<IconTile icon="restart" colour="error" />}
+          leading={<OptionalIconTile icon="restart" colour="error" />}
           onPress={() => setIsConfirming(true)}
         />
       </ListCard>

@@ -13,19 +13,20 @@ import { useTouchBlockOnUnmount } from './TouchBlocker';
 import { useAnimatedNumber } from './useAnimatedNumber';
 
 const SLIDE_DISTANCE = 80;
+const MAX_PANEL_WIDTH = 560;
 
 type Props = {
   /** Set in the display font, so it must not hold a formula. */
   title: string;
   children: ReactNode;
-  /** Identifies the page on show. A new value remounts `children`, scrolled to the top. */
+  /** Identifies the current page. A new value remounts `children`, scrolled to the top. */
   scrollKey?: string | number;
   onClose(): void;
 };
 
 /** A modal panel at the bottom of the screen. It is open for as long as it is mounted. */
 export function Sheet({ title, children, scrollKey, onClose }: Props): ReactElement {
-  const { colours } = useTheme();
+  const { colours, textScale } = useTheme();
   const insets = useSafeAreaInsets();
   const translateY = useAnimatedNumber(0, { initialValue: SLIDE_DISTANCE, durationMs: 200 });
   useTouchBlockOnUnmount();
@@ -57,7 +58,9 @@ export function Sheet({ title, children, scrollKey, onClose }: Props): ReactElem
           style={[
             styles.panel,
             {
+              maxWidth: MAX_PANEL_WIDTH * textScale,
               backgroundColor: colours.background,
+              borderColor: colours.border,
               paddingBottom: insets.bottom,
               transform: [{ translateY }],
             },
@@ -92,8 +95,10 @@ const styles = StyleSheet.create({
   panel: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 560,
     alignSelf: 'center',
+    // In dark mode the scrim is nearly the panel's own colour.
+    borderWidth: 1,
+    borderBottomWidth: 0,
     borderTopLeftRadius: RADII.hero,
     borderTopRightRadius: RADII.hero,
   },

@@ -6,6 +6,8 @@ import { useTheme } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
 import { MAX_TITLE_FONT_SCALE, Text } from './Text';
 
+const ICON_SIZE = 26;
+
 type Props = {
   label: string;
   /** Read by screen readers in place of `label`. */
@@ -25,7 +27,7 @@ export function ShortcutTile({
   minWidth,
   onPress,
 }: Props): ReactElement {
-  const { colours } = useTheme();
+  const { colours, textScale } = useTheme();
   return (
     <Pressable
       role="button"
@@ -40,7 +42,7 @@ export function ShortcutTile({
         },
       ]}
     >
-      <Icon name={icon} colour={colour} size={26} />
+      <Icon name={icon} colour={colour} size={Math.round(ICON_SIZE * textScale)} />
       <Text preset="secondaryLabel" align="center" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
         {label}
       </Text>

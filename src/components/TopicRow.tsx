@@ -4,6 +4,7 @@ import type { Topic, TopicId } from '../types/course';
 import type { TopicMastery } from '../types/learnerData';
 import { ListRow } from './ListRow';
 import { TopicTile } from './TopicTile';
+import { useLayout } from './useLayout';
 
 type Props = {
   topic: Topic;
@@ -19,11 +20,14 @@ export const TopicRow = memo(function TopicRow({
   subtitle,
   onPress,
 }: Props): ReactElement {
+  const { isNarrow } = useLayout();
   return (
     <ListRow
       title={topic.title}
       subtitle={subtitle}
-      leading={<TopicTile topic={topic} masteryPct={getMasteryPct(mastery)} />}
+      leading={
+        <TopicTile topic={topic} masteryPct={getMasteryPct(mastery)} size={isNarrow ? 40 : 50} />
+      }
       onPress={() => onPress(topic.id)}
     />
   );

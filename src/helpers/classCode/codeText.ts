@@ -2,12 +2,12 @@ import type { ClassCodeError } from '../../types/classCode';
 import type { Result } from '../../types/result';
 import { normaliseTypedText } from '../numbers/normaliseTypedText';
 
-/** Has no vowel, so a code spells no word, and no two look-alikes. Its size, 23, must stay prime. */
+/** Has no vowel, so a code spells no word, and no confusable pair. Its size, 23, must stay prime. */
 const ALPHABET = '23456789CDFHJKLMNPRTWXY';
 const BASE = ALPHABET.length;
 
 /** Maps a character that no code has to the one that it is mistaken for. */
-const LOOK_ALIKES: Record<string, string> = {
+const CONFUSABLES: Record<string, string> = {
   '0': 'D',
   O: 'D',
   Q: 'D',
@@ -46,14 +46,14 @@ export function formatCode(payload: number): string {
   return `${text.slice(0, GROUP_LENGTH)}-${text.slice(GROUP_LENGTH)}`;
 }
 
-/** Returns the payload of a typed code. Ignores case, spaces and hyphens, and reads look-alikes. */
+/** Returns the payload of a typed code. Ignores case, spaces and hyphens, and maps confusables. */
 export function parseCode(text: string): Result<number, ClassCodeError> {
   if (text.length > MAX_INPUT_LENGTH) {
     return { ok: false, error: { kind: 'tooLong' } };
   }
   const characters = [
     ...normaliseTypedText(text).toUpperCase().replace(IGNORED_CHARACTERS, ''),
-  ].map(character => LOOK_ALIKES[character] ?? character);
+  ].map(character => CONFUSABLES[character] ?? character);
   const character = characters.find(candidate => !ALPHABET.includes(candidate));
   if (character !== undefined) {
     return { ok: false, error: { kind: 'invalidCharacter', character } };

@@ -12,7 +12,7 @@ type Context = { content: Content; level: CourseLevel; cards: ReviewCards };
 /**
  * Returns the question ids of `attempt`, with each unanswered question outside `level` replaced by
  * one from the same topic. The length and the topics of the attempt therefore stay the same.
- * A retry only loses such questions, because it pays XP for wrong answers and no others.
+ * A retry only loses such questions, because it awards XP only for questions that were answered wrongly.
  */
 export function replaceOutOfCourseQuestions(
   attempt: ActiveAttempt,

@@ -20,5 +20,5 @@ export function describeMastery(mastery: TopicMastery | undefined): string {
   const missingCount = MIN_ANSWER_COUNT - mastery.answered;
   return missingCount > 0
     ? `Answer ${missingCount} more to see mastery`
-    : `${getMasteryPct(mastery)}% mastery`;
+    : `${getMasteryPct(mastery)}%\u00A0mastery`;
 }

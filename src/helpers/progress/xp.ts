@@ -26,7 +26,7 @@ export function listCorrectQuestionIds(answers: MarkedAnswer[]): string[] {
   return answers.filter(answer => answer.correct).map(answer => answer.questionId);
 }
 
-/** The XP that completing `attempt` pays, given what `progress` has already paid for. */
+/** The XP that completing `attempt` awards, excluding what `progress` records as already awarded. */
 export function calculateAttemptXp({ source, answers }: ActiveAttempt, progress: Progress): number {
   const correctIds = listCorrectQuestionIds(answers);
   if (source.kind === 'challenge') {

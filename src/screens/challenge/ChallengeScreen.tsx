@@ -8,11 +8,17 @@ import { usePendingQuiz } from '../../providers/usePendingQuiz';
 import { selectChallengeStatus } from '../../store/selectors';
 import { CompletedChallenge } from './CompletedChallenge';
 import { PendingChallenge } from './PendingChallenge';
+import { ReminderLink } from './ReminderLink';
 
-/** A pressed reminder leaves a quiz unfinished and opens this tab, so the way back is here. */
+/** A pressed reminder leaves a quiz unfinished and opens this tab, so this tab offers to resume it. */
 function UnfinishedQuiz(): ReactElement | null {
   const pendingQuiz = usePendingQuiz();
   return pendingQuiz.hasUnfinishedQuiz ? <PendingQuizCard {...pendingQuiz} /> : null;
+}
+
+function DueReview(): ReactElement | null {
+  const pendingQuiz = usePendingQuiz();
+  return pendingQuiz.hasUnfinishedQuiz ? null : <PendingQuizCard {...pendingQuiz} />;
 }
 
 export function ChallengeScreen(): ReactElement {
@@ -25,6 +31,8 @@ export function ChallengeScreen(): ReactElement {
       </Text>
       <UnfinishedQuiz />
       {isDone ? <CompletedChallenge /> : <PendingChallenge />}
+      {isDone && <DueReview />}
+      <ReminderLink />
     </Screen>
   );
 }

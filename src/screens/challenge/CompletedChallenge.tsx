@@ -7,7 +7,7 @@ import { useCurrentDate } from '../../providers/CurrentDateProvider';
 import { useAppSelector } from '../../providers/StoreProvider';
 import { useAppNavigation } from '../../providers/useAppNavigation';
 import { selectStreak } from '../../store/selectors';
-import { ComeBackCard } from './ComeBackCard';
+import { NextChallengeCard } from './NextChallengeCard';
 import { WeekCalendar } from './WeekCalendar';
 
 export function CompletedChallenge(): ReactElement {
@@ -24,11 +24,10 @@ export function CompletedChallenge(): ReactElement {
   return (
     <>
       <ChallengeDoneCard streak={streak} result={result} isCelebrating={false} />
-
       <Card>
         <WeekCalendar />
       </Card>
-      <ComeBackCard />
+      <NextChallengeCard />
       {result && (
         <Button
           label="Review today’s answers"

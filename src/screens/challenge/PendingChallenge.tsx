@@ -1,12 +1,7 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { ChallengeCard } from '../../components/ChallengeCard';
-import { IconTile } from '../../components/IconTile';
-import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import { useAppSelector } from '../../providers/StoreProvider';
-import { useAppNavigation } from '../../providers/useAppNavigation';
 import { useTodaysChallenge } from '../../providers/useTodaysChallenge';
 import { useTheme } from '../../theme/theme';
 import { StreakSummary } from './StreakSummary';
@@ -14,10 +9,8 @@ import { WeekCalendar } from './WeekCalendar';
 
 /** Today's challenge while it is not started or in progress. */
 export function PendingChallenge(): ReactElement {
-  const navigation = useAppNavigation();
   const { isPresenting } = useTheme();
   const { status, answerCount, goToChallenge } = useTodaysChallenge();
-  const { reminderOn, reminderTime } = useAppSelector(state => state.settings);
   return (
     <>
       <ChallengeCard status={status} answerCount={answerCount} onPress={goToChallenge} />
@@ -26,19 +19,10 @@ export function PendingChallenge(): ReactElement {
           ? 'Your answers so far are kept. Finish before midnight for it to count.'
           : 'A new mix of topics every day. You get one go, and you can pause until midnight.'}
       </Text>
-
       <Card>
         {!isPresenting && <StreakSummary />}
         <WeekCalendar />
       </Card>
-      <ListCard>
-        <ListRow
-          title="Daily reminder"
-          subtitle={reminderOn ? `On, at ${reminderTime}` : 'Off. Set one in Settings'}
-          leading={<IconTile icon="bell-outline" />}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      </ListCard>
     </>
   );
 }

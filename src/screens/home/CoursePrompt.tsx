@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
-import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { OptionalIconTile } from '../../components/OptionalIconTile';
 import { useAppDispatch, useAppSelector } from '../../providers/StoreProvider';
 import { useAppNavigation } from '../../providers/useAppNavigation';
 import { changeSettings } from '../../store/settingsSlice';
@@ -19,7 +19,7 @@ export function CoursePrompt(): ReactElement | null {
       <ListRow
         title="Choose your course"
         subtitle="See only what’s in your exams"
-        leading={<IconTile icon="school-outline" />}
+        leading={<OptionalIconTile icon="school-outline" />}
         trailing={
           <IconButton
             icon="close"

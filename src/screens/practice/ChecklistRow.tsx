@@ -14,7 +14,9 @@ import { useSectionNotes } from './useSectionNotes';
 
 function describeStatus({ status, results }: ChecklistItem): string {
   const { label } = STATUS_APPEARANCE[status];
-  return status === 'needsWork' ? `${label} · ${countAnswersToSecure(results)} to go` : label;
+  return status === 'needsWork'
+    ? `${label} · ${countAnswersToSecure(results)}\u00A0to\u00A0go`
+    : label;
 }
 
 /** The row opens the section's first note, and its button opens the section's questions. */

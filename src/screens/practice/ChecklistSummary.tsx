@@ -14,7 +14,7 @@ export function ChecklistSummary({ items }: { items: ChecklistItem[] }): ReactEl
     <Card>
       <Text preset="heading">{`${counts.secure} of ${items.length} sections secure`}</Text>
       <ChecklistBar counts={counts} />
-      <Row wraps justify="space-between">
+      <Row wraps gap="md">
         {STATUS_ORDER.map(status => {
           const { label, icon, colour } = STATUS_APPEARANCE[status];
           return (

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { RowLabel } from '../../components/RowLabel';
 import { TopicTile } from '../../components/TopicTile';
 import { listCourseSubtopics } from '../../helpers/course/courseSections';
 import { COURSE_NAMES, TIER_NAMES } from '../../helpers/course/describeCourseLevel';
@@ -12,7 +11,7 @@ import { useContent } from '../../providers/ContentProvider';
 import { TOPIC_COLOURS } from '../../theme/colours';
 import type { ClassQuiz } from '../../types/classCode';
 
-/** Says what a class code contains. */
+/** Summarises the quiz that a class code encodes. */
 export function ClassQuizCard({ quiz }: { quiz: ClassQuiz }): ReactElement {
   const topic = useContent().getTopic(quiz.topicId);
   const subtopics = listCourseSubtopics(topic, quiz.level);
@@ -22,13 +21,11 @@ export function ClassQuizCard({ quiz }: { quiz: ClassQuiz }): ReactElement {
   return (
     <Card>
       <Row gap="md">
-        <TopicTile topic={topic} />
-        <Stack fills>
-          <Text preset="label">{topic.title}</Text>
-          <Text preset="secondary" colour="textMuted">
-            {titles.length === subtopics.length ? 'Whole topic' : titles.join(' · ')}
-          </Text>
-        </Stack>
+        <RowLabel
+          title={topic.title}
+          subtitle={titles.length === subtopics.length ? 'Whole topic' : titles.join(' · ')}
+          leading={<TopicTile topic={topic} />}
+        />
       </Row>
       <Row gap="xs" wraps>
         <Badge

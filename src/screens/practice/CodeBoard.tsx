@@ -21,8 +21,8 @@ export function CodeBoard({ code }: { code: string }): ReactElement {
   const backgroundColor = applyOpacity(colours.onHero, 0.08);
   return (
     <Card colour="hero" style={styles.card}>
-      <Text preset={isLandscape ? 'heading' : 'label'} colour="onHero" align="center">
-        In Limewater, open Practice and tap “Enter a code”
+      <Text preset={isLandscape ? 'subtitle' : 'label'} colour="onHero" align="center">
+        {'In Limewater, open Practice and tap “Enter\u00A0a\u00A0code”'}
       </Text>
       <View
         accessible

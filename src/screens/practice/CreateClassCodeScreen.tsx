@@ -21,6 +21,7 @@ import { LengthPicker } from './LengthPicker';
 import { SetupFooter } from './SetupFooter';
 import { SubtopicRow } from './SubtopicRow';
 import { TopicPicker } from './TopicPicker';
+import { useLastClassQuiz } from './useLastClassQuiz';
 
 function selectWholeTopic(topic: Topic): Pick<ClassQuizSetup, 'topicId' | 'subtopicIds'> {
   return { topicId: topic.id, subtopicIds: topic.subtopics.map(subtopic => subtopic.id) };
@@ -33,12 +34,14 @@ export function CreateClassCodeScreen({
   const content = useContent();
   const { idGenerator } = useServices();
   const ownLevel = useAppSelector(selectCourseLevel);
-  const lastCode = useAppSelector(state => state.settings.lastClassCode);
-  const [setup, setSetup] = useState<ClassQuizSetup>({
-    ...selectWholeTopic(content.getTopic('atomic-structure')),
-    level: ownLevel,
-    length: 10,
-  });
+  const lastQuiz = useLastClassQuiz();
+  const [setup, setSetup] = useState<ClassQuizSetup>(
+    lastQuiz ?? {
+      ...selectWholeTopic(content.getTopic('atomic-structure')),
+      level: ownLevel,
+      length: 10,
+    },
+  );
   const topic = content.getTopic(setup.topicId);
   const changeSetup = (changes: Partial<ClassQuizSetup>): void =>
     setSetup({ ...setup, ...changes });
@@ -69,13 +72,7 @@ export function CreateClassCodeScreen({
       <TwoPanes
         first={
           <>
-            {lastCode && <LastClassCode code={lastCode} />}
-            <CourseLevelPicker level={setup.level} onChange={level => changeSetup({ level })} />
-            <LengthPicker length={setup.length} onChange={length => changeSetup({ length })} />
-          </>
-        }
-        second={
-          <>
+            {lastQuiz && <LastClassCode code={lastQuiz.code} />}
             <TopicPicker
               topic={topic}
               onChange={topicId => changeSetup(selectWholeTopic(content.getTopic(topicId)))}
@@ -92,6 +89,12 @@ export function CreateClassCodeScreen({
                 ))}
               </ListCard>
             </Section>
+          </>
+        }
+        second={
+          <>
+            <LengthPicker length={setup.length} onChange={length => changeSetup({ length })} />
+            <CourseLevelPicker level={setup.level} onChange={level => changeSetup({ level })} />
           </>
         }
       />

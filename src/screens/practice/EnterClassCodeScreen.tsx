@@ -7,6 +7,7 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { readClassCode } from '../../helpers/classCode/classCodes';
+import { CODE_LENGTH } from '../../helpers/classCode/codeText';
 import { describeClassCodeError } from '../../helpers/classCode/describeClassCodeError';
 import { useContent } from '../../providers/ContentProvider';
 import { useAppDispatch } from '../../providers/StoreProvider';
@@ -54,6 +55,7 @@ export function EnterClassCodeScreen({ navigation }: ScreenProps<'EnterClassCode
         label="Class code"
         preset="equation"
         value={text}
+        placeholder={`${CODE_LENGTH} characters`}
         autoFocus
         autoCapitalize="characters"
         autoComplete="off"
@@ -63,7 +65,7 @@ export function EnterClassCodeScreen({ navigation }: ScreenProps<'EnterClassCode
         tone={result.ok ? 'success' : undefined}
         leading={
           <Icon
-            name={result.ok ? 'check-circle' : 'form-textbox-password'}
+            name={result.ok ? 'check-circle' : 'key-outline'}
             colour={result.ok ? 'success' : 'textMuted'}
           />
         }

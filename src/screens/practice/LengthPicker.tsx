@@ -15,7 +15,7 @@ export function LengthPicker({ length, onChange }: Props): ReactElement {
 
   function renderOption(option: QuizLength): ReactElement {
     const isChecked = option === length;
-    const restingColour = isChecked ? colours.primary : colours.surface;
+    const defaultColour = isChecked ? colours.primary : colours.surface;
     const pressedColour = isChecked ? colours.primaryEdge : colours.surfaceMuted;
     return (
       <Pressable
@@ -27,7 +27,7 @@ export function LengthPicker({ length, onChange }: Props): ReactElement {
         style={({ pressed }) => [
           styles.option,
           {
-            backgroundColor: pressed ? pressedColour : restingColour,
+            backgroundColor: pressed ? pressedColour : defaultColour,
             borderColor: isChecked ? colours.primary : colours.border,
           },
         ]}

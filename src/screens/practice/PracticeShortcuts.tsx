@@ -11,7 +11,7 @@ const SHORTCUTS = [
     icon: 'pencil-outline',
     colour: 'violet',
   },
-  { route: 'EnterClassCode', label: 'Enter a code', icon: 'form-textbox-password', colour: 'teal' },
+  { route: 'EnterClassCode', label: 'Enter a code', icon: 'key-outline', colour: 'teal' },
   {
     route: 'CreateClassCode',
     label: 'Set a class quiz',

@@ -25,7 +25,7 @@ const ICONS: Record<QuizScope['kind'], IconName> = {
 type Props = {
   topic: Topic;
   level: CourseLevel;
-  /** The scope that the screen opened with. It stays on offer. */
+  /** The scope that the screen opened with. It stays among the options. */
   initialScope: QuizScope;
   scope: QuizScope;
   onChange(scope: QuizScope): void;
@@ -58,11 +58,7 @@ export function ScopePicker({ topic, level, initialScope, scope, onChange }: Pro
     );
   }
 
-  const wholeTopicOption = renderOption(
-    { kind: 'topic' },
-    'Whole topic',
-    'Counts for your best score',
-  );
+  const wholeTopicOption = renderOption({ kind: 'topic' }, 'Whole topic', 'Counts for best score');
   return (
     <Section title="Questions from" isMinor>
       {initialScope.kind === 'section' ? (

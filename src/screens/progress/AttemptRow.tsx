@@ -3,6 +3,7 @@ import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { TopicTile } from '../../components/TopicTile';
+import { useDetailSeparator } from '../../components/useDetailSeparator';
 import { describeAttempt } from '../../helpers/progress/describeAttempt';
 import { calculateScorePct } from '../../helpers/progress/mastery';
 import { getAttemptTitle } from '../../helpers/quiz/getAttemptTitle';
@@ -29,13 +30,15 @@ export const AttemptRow = memo(function AttemptRow({ attempt }: Props): ReactEle
   const { getTopic } = useContent();
   const { isPresenting } = useTheme();
   const today = useCurrentDate();
+  const separator = useDetailSeparator();
   const { id, source, score, questionIds } = attempt;
   const title = getAttemptTitle(source, getTopic);
-  const subtitle = describeAttempt(attempt, { today, showsXp: !isPresenting });
+  const options = { today, showsXp: !isPresenting };
+  const summary = describeAttempt(attempt, options);
   return (
     <ListRow
       title={title}
-      subtitle={subtitle}
+      subtitle={describeAttempt(attempt, { ...options, separator })}
       leading={
         'topicId' in source ? (
           <TopicTile
@@ -49,9 +52,9 @@ export const AttemptRow = memo(function AttemptRow({ attempt }: Props): ReactEle
       }
       trailing={
         <DeleteButton
-          entryName={`${title}, ${subtitle}`}
-          question="Delete this entry?"
-          consequence={`${title} (${subtitle}) will be removed for good. Your ${isPresenting ? 'mastery stays' : 'XP, streak and mastery stay'} the same.`}
+          entryName={`${title}, ${summary}`}
+          title="Delete this entry?"
+          message={`${title} (${summary}) will be removed for good. Your ${isPresenting ? 'mastery stays' : 'XP, streak and mastery stay'} the same.`}
           onDelete={() => dispatch(deleteAttempt(id))}
         />
       }

@@ -5,13 +5,14 @@ import { IconButton } from '../../components/IconButton';
 type Props = {
   /** Names the entry for screen readers. */
   entryName: string;
-  question: string;
-  consequence: string;
+  /** The title and message of the confirmation sheet. */
+  title: string;
+  message: string;
   onDelete(): void;
 };
 
 /** Calls `onDelete` only after the learner confirms. */
-export function DeleteButton({ entryName, question, consequence, onDelete }: Props): ReactElement {
+export function DeleteButton({ entryName, title, message, onDelete }: Props): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -24,8 +25,8 @@ export function DeleteButton({ entryName, question, consequence, onDelete }: Pro
       />
       {isConfirming && (
         <ConfirmSheet
-          title={question}
-          message={consequence}
+          title={title}
+          message={message}
           confirmLabel="Delete"
           onConfirm={onDelete}
           onCancel={() => setIsConfirming(false)}

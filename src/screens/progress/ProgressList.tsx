@@ -30,7 +30,7 @@ const LIST_CHOICES = [
   { value: 'workings', label: 'Saved workings', shortLabel: 'Workings' },
 ] as const;
 
-/** A list starts this short, so that years of history do not put the reset out of reach. */
+/** A list starts this short, so that years of history do not precede the reset button. */
 const COLLAPSED_ROW_COUNT = 10;
 /** The rows that a tall phone shows below the overview without scrolling. */
 const VISIBLE_ROW_COUNT = 2;

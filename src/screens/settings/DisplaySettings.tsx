@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { ListCard } from '../../components/ListCard';
+import { OptionalIconTile } from '../../components/OptionalIconTile';
 import { Row } from '../../components/Row';
+import { RowLabel } from '../../components/RowLabel';
 import { Section } from '../../components/Section';
 import { Stack } from '../../components/Stack';
 import { SwitchRow } from '../../components/SwitchRow';
-import { Text } from '../../components/Text';
 import { formatResult } from '../../helpers/numbers/formatResult';
 import { formatQuantity } from '../../helpers/units/formatQuantity';
 import { useAppDispatch, useAppSelector } from '../../providers/StoreProvider';
 import { changeSettings } from '../../store/settingsSlice';
 import { SPACING } from '../../theme/metrics';
-import { SettingIcon } from './SettingIcon';
 
 const DECIMAL_PLACE_CHOICES = ([2, 3, 4] as const).map(value => ({
   value,
@@ -32,19 +32,17 @@ export function DisplaySettings(): ReactElement {
           isInCard
           title="Presentation mode"
           subtitle="For a projector: larger text, working step by step and no rewards"
-          leading={<SettingIcon icon="presentation" colour="violet" />}
+          leading={<OptionalIconTile icon="presentation" colour="violet" />}
           isOn={presentationMode}
           onChange={isOn => dispatch(changeSettings({ presentationMode: isOn }))}
         />
         <Stack gap="md" style={styles.decimalPlaces}>
           <Row gap="md">
-            <SettingIcon icon="decimal" colour="teal" />
-            <Stack fills>
-              <Text preset="label">Decimal places</Text>
-              <Text preset="secondary" colour="textMuted">
-                {`Coaches show ${formatQuantity(formatResult(EXAMPLE_MOLES, displayDp), 'mol')}`}
-              </Text>
-            </Stack>
+            <RowLabel
+              title="Decimal places"
+              subtitle={`Coaches show ${formatQuantity(formatResult(EXAMPLE_MOLES, displayDp), 'mol')}`}
+              leading={<OptionalIconTile icon="decimal" colour="teal" />}
+            />
           </Row>
           <ChoiceChips
             label="Decimal places"

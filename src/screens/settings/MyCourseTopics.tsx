@@ -18,7 +18,7 @@ type Props = { level: CourseLevel; taughtTopicIds: TopicId[]; onChange(topicIds:
 
 export function MyCourseTopics({ level, taughtTopicIds, onChange }: Props): ReactElement {
   const { topics } = useContent();
-  const [refusedTopicId, setRefusedTopicId] = useState<TopicId>();
+  const [rejectedTopicId, setRejectedTopicId] = useState<TopicId>();
   const taughtSectionCount = topics
     .filter(topic => taughtTopicIds.includes(topic.id))
     .flatMap(topic => listCourseSections(topic, level)).length;
@@ -26,7 +26,7 @@ export function MyCourseTopics({ level, taughtTopicIds, onChange }: Props): Reac
   function toggleTopic(topicId: TopicId): void {
     const topicIds = toggleItem(taughtTopicIds, topicId);
     const isAllowed = topicIds.length >= MIN_CHALLENGE_TOPIC_COUNT;
-    setRefusedTopicId(isAllowed ? undefined : topicId);
+    setRejectedTopicId(isAllowed ? undefined : topicId);
     if (isAllowed) {
       onChange(topicIds);
     }
@@ -50,7 +50,7 @@ export function MyCourseTopics({ level, taughtTopicIds, onChange }: Props): Reac
               isChecked={taughtTopicIds.includes(topic.id)}
               onPress={() => toggleTopic(topic.id)}
             />
-            {topic.id === refusedTopicId && (
+            {topic.id === rejectedTopicId && (
               <View style={styles.message}>
                 <FieldMessage
                   tone="warning"

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { ListCard } from '../../components/ListCard';
+import { OptionalIconTile } from '../../components/OptionalIconTile';
 import { ReminderCallout } from '../../components/ReminderCallout';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useReminder } from '../../providers/ReminderProvider';
 import { ReminderTimeRow } from './ReminderTimeRow';
-import { SettingIcon } from './SettingIcon';
 
 export function ReminderSettings(): ReactElement {
   const { isOn, problem, switchReminder, resolveProblem, dismissProblem } = useReminder();
@@ -16,7 +16,7 @@ export function ReminderSettings(): ReactElement {
           isInCard
           title="Daily reminder"
           subtitle="Only on days when the challenge isn’t done"
-          leading={<SettingIcon icon="bell-outline" colour="orange" />}
+          leading={<OptionalIconTile icon="bell-outline" colour="orange" />}
           isOn={isOn}
           onChange={switchReminder}
         />

@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
+import { OptionalIconTile } from '../../components/OptionalIconTile';
 import { Stack } from '../../components/Stack';
 import { useServices } from '../../providers/ServicesProvider';
 import { useAppDispatch, useAppSelector } from '../../providers/StoreProvider';
 import { changeSettings } from '../../store/settingsSlice';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
-import { SettingIcon } from './SettingIcon';
 
 export function ReminderTimeRow(): ReactElement {
   const { TimePicker } = useServices();
@@ -30,7 +30,7 @@ export function ReminderTimeRow(): ReactElement {
       <ListRow
         title="Time"
         subtitle={reminderTime}
-        leading={<SettingIcon icon="clock-outline" colour="orange" />}
+        leading={<OptionalIconTile icon="clock-outline" colour="orange" />}
         onPress={() => setIsPicking(!isPicking)}
       />
       {/* Android's picker is a dialog with its own buttons. The others are inline. */}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Header } from '../../components/Header';
-import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { OptionalIconTile } from '../../components/OptionalIconTile';
 import { ResetProgressButton } from '../../components/ResetProgressButton';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -28,7 +28,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
                 <ListRow
                   title="My course"
                   subtitle={describeCourseLevel(courseLevel)}
-                  leading={<IconTile icon="school-outline" />}
+                  leading={<OptionalIconTile icon="school-outline" />}
                   onPress={() => navigation.navigate('MyCourse')}
                 />
               </ListCard>
@@ -44,7 +44,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
                 <ListRow
                   title="About Limewater"
                   subtitle="Content, privacy and licences"
-                  leading={<IconTile icon="information-outline" colour="blue" />}
+                  leading={<OptionalIconTile icon="information-outline" colour="blue" />}
                   onPress={() => navigation.navigate('About')}
                 />
               </ListCard>

@@ -19,3 +19,9 @@ it.each([
     expectedText,
   );
 });
+
+it('puts `separator` after the date only', () => {
+  expect(describeAttempt(ATTEMPT, { today: '2027-01-11', showsXp: true, separator: '\n' })).toBe(
+    'Yesterday\n4 of 5 · +40\u00A0XP',
+  );
+});

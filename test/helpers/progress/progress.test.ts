@@ -13,8 +13,8 @@ it.each([
 it.each([
   [undefined, 'Not started'],
   [{ answered: 1, correct: 1 }, 'Answer 4 more to see mastery'],
-  [{ answered: 5, correct: 4 }, '80% mastery'],
-  [{ answered: 6, correct: 4 }, '67% mastery'],
+  [{ answered: 5, correct: 4 }, '80%\u00A0mastery'],
+  [{ answered: 6, correct: 4 }, '67%\u00A0mastery'],
 ])('describes the mastery %j as "%s"', (mastery, expectedText) => {
   expect(describeMastery(mastery)).toBe(expectedText);
 });

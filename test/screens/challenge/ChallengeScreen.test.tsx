@@ -113,3 +113,24 @@ it('reviews today’s answers even after their history entry is deleted', async 
 
   expect(screen.getByText('Answer 1 of 5')).toBeOnTheScreen();
 });
+
+it('offers the due review only once the challenge is done', async () => {
+  await renderChallengeTab({ learner: 'regular', prepare: answerFourQuestions });
+  expect(screen.queryByText(/questions to review/)).not.toBeOnTheScreen();
+
+  await pressControl('Continue');
+  await playQuestions([true]);
+  await advanceTime(1000);
+  await pressControl('Done');
+  await pressControl(/questions to review/);
+
+  expect(screen.getByTestId(/^question-/)).toBeOnTheScreen();
+});
+
+it('links to the reminder setting after the challenge is done', async () => {
+  await renderDoneAt('2027-01-11T21:00');
+
+  await pressControl(/^Daily reminder/);
+
+  expect(screen.getByRole('switch', { name: /^Daily reminder/ })).not.toBeChecked();
+});

@@ -97,3 +97,18 @@ it('does not offer a last code from another edition', async () => {
 
   expect(screen.queryByText('Show last code')).not.toBeOnTheScreen();
 });
+
+it('starts a new setup from the choices of the last code', async () => {
+  await renderApp({
+    prepare(store) {
+      store.dispatch(changeCourseLevel(COMBINED_FOUNDATION));
+      store.dispatch(changeSettings({ lastClassCode: CODE }));
+    },
+  });
+  await openClassQuizSetup();
+
+  await pressControl('Create code');
+
+  const label = screen.getByRole('img', { name: /^Class code/ }).props['aria-label'];
+  expect(readClassCode(label.replace('Class code', ''), content).value).toMatchObject(SETUP);
+});

@@ -4,7 +4,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Countdown } from './Countdown';
 
-export function ComeBackCard(): ReactElement {
+export function NextChallengeCard(): ReactElement {
   return (
     <Card>
       <Text role="heading" aria-level={2} preset="heading">

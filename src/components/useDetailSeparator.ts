@@ -1,0 +1,6 @@
+import { useLayout } from './useLayout';
+
+/** Joins two short details: with a dot, or with a line break where they would wrap anyway. */
+export function useDetailSeparator(): string {
+  return useLayout().isNarrow ? '\n' : ' · ';
+}
