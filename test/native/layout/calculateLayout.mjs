@@ -41,8 +41,9 @@ function applyStyle(yogaNode, property, value) {
   }
 }
 
-function measureText({ text, style }, maxWidth, widthMode) {
-  const { fontSize = DEFAULT_FONT_SIZE, lineHeight = fontSize } = style;
+function measureText({ text, style, fontScale }, maxWidth, widthMode) {
+  const fontSize = (style.fontSize ?? DEFAULT_FONT_SIZE) * fontScale;
+  const lineHeight = style.lineHeight ? style.lineHeight * fontScale : fontSize;
   const width = Math.max(1, text.length * GLYPH_WIDTH_RATIO) * fontSize;
   return widthMode === MeasureMode.Undefined || width <= maxWidth + 0.01
     ? { width, height: lineHeight }
@@ -63,24 +64,35 @@ function createYogaNode(node, config) {
   return yogaNode;
 }
 
-function listBoxes(node, yogaNode) {
+function listBoxes(node, yogaNode, parent) {
   if (node.style.display === 'none') {
     return [];
   }
-  const { width, height } = yogaNode.getComputedLayout();
+  const { left, top, width, height } = yogaNode.getComputedLayout();
+  const box = {
+    node,
+    width,
+    height,
+    x: parent.x + left,
+    y: parent.y + top,
+    scrollAxes: parent.scrollAxes + (node.scrollAxis ?? ''),
+  };
   const descendants = node.children.flatMap((child, index) =>
-    listBoxes(child, yogaNode.getChild(index)),
+    listBoxes(child, yogaNode.getChild(index), box),
   );
-  return [{ node, width, height }, ...descendants];
+  return [box, ...descendants];
 }
 
-/** Returns the size of every displayed node of `tree`, in document order. */
+/**
+ * Returns a box for every displayed node of `tree`, in document order. `x` and `y` are relative to
+ * the window, and `scrollAxes` has the axes along which the node or an ancestor scrolls.
+ */
 export function calculateLayout(tree, { width, height }, errata) {
   const config = Yoga.Config.create();
   config.setErrata(errata);
   const root = createYogaNode(tree, config);
   root.calculateLayout(width, height);
-  const boxes = listBoxes(tree, root);
+  const boxes = listBoxes(tree, root, { x: 0, y: 0, scrollAxes: '' });
   root.freeRecursive();
   config.free();
   return boxes;

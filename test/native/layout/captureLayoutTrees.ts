@@ -1,10 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 
 const TEXT_TYPES = ['Text', 'TextInput'];
 
 function getText(element) {
   return typeof element === 'string' ? element : (element.children ?? []).map(getText).join('');
+}
+
+function getFontScale({ allowFontScaling = true, maxFontSizeMultiplier = Infinity }) {
+  return allowFontScaling ? Math.min(Dimensions.get('window').fontScale, maxFontSizeMultiplier) : 1;
 }
 
 function hasScreen(element) {
@@ -25,6 +29,7 @@ function wrapScrollContent(node, { horizontal, contentContainerStyle }) {
   const contentStyle = { flexDirection, ...StyleSheet.flatten(contentContainerStyle) };
   return {
     ...node,
+    scrollAxis: horizontal ? 'x' : 'y',
     style: { flexGrow: 1, flexShrink: 1, flexDirection, overflow: 'scroll', ...node.style },
     children: [createNode(contentStyle, node.children.at(-1).children)],
   };
@@ -49,6 +54,7 @@ export function captureLayoutTrees() {
       type,
       style: StyleSheet.flatten(props.style) ?? {},
       text: isLeaf ? getText(element) || (props.value ?? '') : getText(element).slice(0, 40),
+      fontScale: getFontScale(props),
       isText: TEXT_TYPES.includes(type),
       isControl: type === 'TextInput' || (props.accessible && props.onClick !== undefined),
       children,

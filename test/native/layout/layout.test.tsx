@@ -1,5 +1,6 @@
 // React Native runs Yoga with all its errata, so a style that is right in the browser preview can
-// be wrong on a phone. These tests compare that layout with Yoga's standards-conformant one.
+// be wrong on a phone. These tests compare that layout with Yoga's standards-conformant one, and
+// check that every control can be reached, also at 200% text on a small phone.
 import { act } from '@testing-library/react-native';
 import { execFileSync } from 'node:child_process';
 import { Dimensions } from 'react-native';
@@ -9,6 +10,7 @@ import { JOURNEYS } from './journeys';
 
 const PHONE = { width: 390, height: 844, scale: 2, fontScale: 1 };
 const TABLET = { ...PHONE, width: 1180, height: 820 };
+const LARGE_TEXT_PHONE = { ...PHONE, width: 320, height: 568, fontScale: 2 };
 
 function findLayoutErrors(scenes) {
   const script = require.resolve('./printLayoutErrors.mjs');
@@ -18,7 +20,7 @@ function findLayoutErrors(scenes) {
 
 async function captureScenes(name) {
   const scenes = [];
-  for (const window of [TABLET, PHONE]) {
+  for (const window of [TABLET, LARGE_TEXT_PHONE, PHONE]) {
     act(() => Dimensions.set({ window }));
     // A resize can remount the double-tap guard, which would swallow the next press.
     await advanceTime(300);
@@ -27,7 +29,7 @@ async function captureScenes(name) {
   return scenes;
 }
 
-test.each(JOURNEYS)('native and conformant layouts agree in $title', async ({ learner, steps }) => {
+test.each(JOURNEYS)('the native layout is sound in $title', async ({ learner, steps }) => {
   Dimensions.set({ window: PHONE });
   await renderApp({ learner });
   const scenes = await captureScenes('Home');
@@ -50,4 +52,15 @@ test('a growing child in a content-width column is reported', () => {
   expect(findLayoutErrors([{ name: 'Sample', window: PHONE, tree }])).toContain(
     'Sample at 390 × 844: View "Start" is 90 × 844, expected 90 × 50',
   );
+});
+
+test.each([
+  [{ width: 400, height: 50 }, 'not at 0, 0'],
+  [{ width: 90, height: 50, marginTop: 820 }, 'not at 0, 820'],
+])('a control of style %j outside the window is reported', (style, expectedText) => {
+  const button = { type: 'View', text: 'Start', isControl: true, style, children: [] };
+  const tree = { type: 'View', text: '', style: {}, children: [button] };
+  expect(findLayoutErrors([{ name: 'Sample', window: PHONE, tree }])).toEqual([
+    expect.stringContaining(expectedText),
+  ]);
 });
