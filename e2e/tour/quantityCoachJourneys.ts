@@ -82,6 +82,7 @@ export const QUANTITY_COACH_JOURNEYS: Journey[] = [
         typeText('Mass, m', '4.4'),
         typeText(/or formula/, 'CO2'),
         pressButton('Calculate'),
+        waitForText(/^Add up the/),
       ],
       'moles-presentation-answer': [
         pressButton('Show next step'),
