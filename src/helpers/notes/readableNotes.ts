@@ -23,7 +23,8 @@ export function filterBodyForCourse(body: string, level: CourseLevel): string {
 export function getReadableText(body: string, level: CourseLevel): string {
   const text = removeFencedBlocks(filterBodyForCourse(body, level), ['figure']);
   return getPlainText(text)
-    .replace(/(?:^|\n)(?:```\w*|## |- |\d+\. |\n)*/g, ' ')
+    .replace(/^## (.+)/gm, '$1:')
+    .replace(/(?:^|\n)(?:```\w*|- |\d+\. |\n)*/g, ' ')
     .replace(/ {2,}/g, ' ')
     .trim();
 }

@@ -74,3 +74,15 @@ export function findQueryWord(foldedText: string, word: QueryWord): number {
     foldedText.indexOf(word.text),
   );
 }
+
+/** Whether `foldedText` consists of `words` and nothing else, in order and in any of their variants. */
+export function isWholeTextMatch(foldedText: string, [word, ...otherWords]: QueryWord[]): boolean {
+  if (!word) {
+    return foldedText === '';
+  }
+  return [word.text, ...word.variants].some(
+    form =>
+      foldedText.startsWith(form) &&
+      isWholeTextMatch(foldedText.slice(form.length).replace(/^[ -]/, ''), otherWords),
+  );
+}

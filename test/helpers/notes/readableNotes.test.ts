@@ -5,11 +5,13 @@ describe('getReadableText', () => {
 
   it('drops markup and figure ids', () => {
     expect(getReadableText(body, { tier: 'higher', course: 'separate' })).toBe(
-      'Aim See this. Use moles.',
+      'Aim: See this. Use moles.',
     );
   });
 
   it('drops Higher blocks for Foundation', () => {
-    expect(getReadableText(body, { tier: 'foundation', course: 'separate' })).toBe('Aim See this.');
+    expect(getReadableText(body, { tier: 'foundation', course: 'separate' })).toBe(
+      'Aim: See this.',
+    );
   });
 });

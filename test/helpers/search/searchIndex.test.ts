@@ -47,3 +47,16 @@ it('starts the excerpt shortly before a match deep in the body', () => {
     /^…(word ){4,6}needle at the end$/,
   );
 });
+
+it('lists an exact title before a title that only starts with the query', () => {
+  const titles = ['Electrolysis of solutions', 'Electrolysis'];
+  const titleEntries = titles.map(title => createSearchEntry(title, title, ''));
+
+  expect(searchEntries(titleEntries, 'electrolysis')[0].entry.item).toBe('Electrolysis');
+});
+
+it('replaces the punctuation at the end of a truncated excerpt with the ellipsis', () => {
+  const entry = createSearchEntry('id', 'Title', 'Word. '.repeat(50));
+
+  expect(getExcerpt({ entry })).toMatch(/Word…$/);
+});
