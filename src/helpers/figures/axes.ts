@@ -13,8 +13,8 @@ const TOP_MARGIN = 8;
 type Tick = { value: number; label: Label };
 
 function countDecimalPlaces(value: number): number {
-  const isExactAt = (places: number): boolean =>
-    Math.abs(Number(value.toFixed(places)) - value) <= Math.abs(value) * 1e-9;
+  const isExactAt = (decimalPlaces: number): boolean =>
+    Math.abs(Number(value.toFixed(decimalPlaces)) - value) <= Math.abs(value) * 1e-9;
   return listIndexes(MAX_DECIMAL_PLACES).find(isExactAt) ?? MAX_DECIMAL_PLACES;
 }
 

@@ -102,10 +102,10 @@ export function createStructureTile(
   const bondPaths = bonds.flatMap(bond => {
     const { x, y, width, height } = getBondBox(bond);
     return listIndexes(bond.order).map(index => {
-      const shift = (index - (bond.order - 1) / 2) * BOND_LINE_SPACING;
+      const offset = (index - (bond.order - 1) / 2) * BOND_LINE_SPACING;
       return height === 0
-        ? traceHorizontal(y + shift, x, x + width)
-        : traceVertical(x + shift, y, y + height);
+        ? traceHorizontal(y + offset, x, x + width)
+        : traceVertical(x + offset, y, y + height);
     });
   });
   const chainPaths = atoms

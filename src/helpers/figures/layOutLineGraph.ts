@@ -15,15 +15,15 @@ const CROSS_RADIUS = 4.5;
 const SAMPLE_WIDTH = 28;
 
 type Series = FigureOfKind<'lineGraph'>['series'][number];
-type SeriesStroke = Omit<Shape, 'path'> & { stroke: SceneColour };
-type PlottedSeries = Series & { pen: SeriesStroke; path: string; samples: Point[] };
+type StrokeStyle = Omit<Shape, 'path'> & { stroke: SceneColour };
+type PlottedSeries = Series & { strokeStyle: StrokeStyle; path: string; samples: Point[] };
 
 function isLine({ style }: Series): boolean {
   return style === 'curve' || style === 'line';
 }
 
 /** Lines and crosses are counted separately, so that a line of best fit has its points' colour. */
-function getSeriesStroke(series: Series, allSeries: Series[]): SeriesStroke {
+function getStrokeStyle(series: Series, allSeries: Series[]): StrokeStyle {
   if (series.style === 'guide') {
     return { stroke: 'text', strokeWidth: 1.25, dash: [4, 4] };
   }
@@ -55,12 +55,12 @@ function traceSeries(style: Series['style'], points: Point[]): { path: string; s
   return { path: tracePolyline(style === 'curve' ? samples : points), samples };
 }
 
-function createLegendEntry({ style, pen }: PlottedSeries, text: string): LegendEntry {
+function createLegendEntry({ style, strokeStyle }: PlottedSeries, text: string): LegendEntry {
   const path =
     style === 'points'
       ? traceCross({ x: SAMPLE_WIDTH / 2, y: 0 }, CROSS_RADIUS)
       : traceHorizontal(0, 2, SAMPLE_WIDTH);
-  return { text, sample: { ...pen, path, width: SAMPLE_WIDTH } };
+  return { text, sample: { ...strokeStyle, path, width: SAMPLE_WIDTH } };
 }
 
 /** Labels every series directly and returns true, or lists them all in the legend instead. */
@@ -73,7 +73,11 @@ function addSeriesLabels(allSeries: PlottedSeries[], placement: Placement): bool
     }
     const label = findSeriesLabelPosition(
       series.label,
-      { fontSize: series.label.length <= 2 ? 14 : 12, isBold: true, colour: series.pen.stroke },
+      {
+        fontSize: series.label.length <= 2 ? 14 : 12,
+        isBold: true,
+        colour: series.strokeStyle.stroke,
+      },
       series.samples,
       allSeries
         .filter(
@@ -106,7 +110,7 @@ export function layOutLineGraph(figure: FigureOfKind<'lineGraph'>, width: number
       series.style,
       series.points.map(([x, y]) => getPoint(x, y)),
     ),
-    pen: getSeriesStroke(series, figure.series),
+    strokeStyle: getStrokeStyle(series, figure.series),
   }));
 
   const placement: Placement = {
@@ -128,10 +132,14 @@ export function layOutLineGraph(figure: FigureOfKind<'lineGraph'>, width: number
   };
   const shapes = [
     gridMask,
+    ...allSeries.filter(isLine).map(({ strokeStyle, path }) => ({
+      ...strokeStyle,
+      path,
+      dash: areLinesSolid ? undefined : strokeStyle.dash,
+    })),
     ...allSeries
-      .filter(isLine)
-      .map(({ pen, path }) => ({ ...pen, path, dash: areLinesSolid ? undefined : pen.dash })),
-    ...allSeries.filter(series => !isLine(series)).map(({ pen, path }) => ({ ...pen, path })),
+      .filter(series => !isLine(series))
+      .map(({ strokeStyle, path }) => ({ ...strokeStyle, path })),
   ];
   const graph = mergeLayers([yAxis, xAxis, { shapes, labels: placement.labels }]);
   return stackScenes(

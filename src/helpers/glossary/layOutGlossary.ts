@@ -58,7 +58,7 @@ export function layOutGlossary(
   return rows;
 }
 
-/** The letter of the row at `offset`. One unit of slack absorbs the rounding of scroll offsets. */
+/** The letter of the row at `offset`. A tolerance of 1 absorbs the rounding of scroll offsets. */
 export function findLetterAtOffset(rows: GlossaryRowLayout[], offset: number): string | undefined {
   return rows.find(row => row.offset + row.height > offset + 1)?.letter;
 }

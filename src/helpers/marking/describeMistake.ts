@@ -18,10 +18,13 @@ function describeWrongQuantity(givenUnit: Unit, expectedUnit?: Unit): string {
 }
 
 function describePowerOfTen(exponent: number): string {
-  const size = Math.abs(exponent);
-  const factor = size <= CONVERSION_EXPONENT ? String(10 ** size) : `10${formatSuperscript(size)}`;
+  const magnitude = Math.abs(exponent);
+  const factor =
+    magnitude <= CONVERSION_EXPONENT
+      ? String(10 ** magnitude)
+      : `10${formatSuperscript(magnitude)}`;
   const advice =
-    size === CONVERSION_EXPONENT
+    magnitude === CONVERSION_EXPONENT
       ? 'Look for a missed conversion, such as cm³ to dm³ or g to kg.'
       : 'Check the decimal point and any powers of ten.';
   return `The digits are right, but your answer is ${factor} times too ${exponent > 0 ? 'large' : 'small'}. ${advice}`;

@@ -55,7 +55,7 @@ export function markNumericAnswer(key: NumericAnswerKey, answer: NumericAnswer):
   if (isMatchingValue(key, value, key.correct)) {
     return { isCorrect: true };
   }
-  // The key's own digits under another unit are a slip in the dropdown, whatever they convert to.
+  // The key's own digits under another unit are a unit selection error, whatever they convert to.
   const hasKeyDigits = isMatchingValue(key, answer.value, key.correct);
   const anticipatedError = hasKeyDigits ? undefined : findAnticipatedError(key, value);
   const mistake = anticipatedError ?? findWrongUnit(key, answer) ?? diagnoseValue(key, value);

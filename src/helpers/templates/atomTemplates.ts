@@ -83,7 +83,7 @@ export const ATOM_TEMPLATES = [
       });
       const [sign, verb, operator] =
         charge > 0 ? ['positive', 'lost', '−'] : ['negative', 'gained', '+'];
-      const size = Math.abs(charge);
+      const chargeMagnitude = Math.abs(charge);
       return {
         context: [`The atomic number of ${name} is ${atomicNumber}.`],
         task: `Calculate the number of electrons in one ${ion} ion.`,
@@ -91,13 +91,13 @@ export const ATOM_TEMPLATES = [
         tolerancePct: 0,
         steps: [
           `The atom has ${atomicNumber} protons, so it has ${atomicNumber} electrons.`,
-          `The ion is ${sign}, so the atom has ${verb} ${formatCount(size, 'electron')}.`,
-          `Electrons = ${atomicNumber} ${operator} ${size} = ${atomicNumber - charge}`,
+          `The ion is ${sign}, so the atom has ${verb} ${formatCount(chargeMagnitude, 'electron')}.`,
+          `Electrons = ${atomicNumber} ${operator} ${chargeMagnitude} = ${atomicNumber - charge}`,
         ],
         errors: [
           [atomicNumber + charge, `Electrons are negative, so a ${sign} ion has ${verb} them.`],
           [atomicNumber, 'That is the number in the atom. The charge shows that it has changed.'],
-          [size, `That is the number ${verb}. Find how many the ion has in total.`],
+          [chargeMagnitude, `That is the number ${verb}. Find how many the ion has in total.`],
         ],
       };
     },

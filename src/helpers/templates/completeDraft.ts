@@ -48,11 +48,11 @@ function describePrecision({ significantFigures, decimalPlaces }: Precision): st
     : ` Give your answer to ${formatCount(decimalPlaces, 'decimal place')}.`;
 }
 
-/** Whether the marking could take either value, rounded as asked or not, for the other. */
+/** Whether the marking could match either value, rounded as asked or not, to the other. */
 function areValuesColliding(key: AnswerKey, left: number, right: number): boolean {
-  const isTakenFor = (value: number, target: number): boolean =>
+  const isMarkedAs = (value: number, target: number): boolean =>
     isMatchingValue(key, value, target) || isMatchingValue(key, roundAsAsked(key, value), target);
-  return isTakenFor(left, right) || isTakenFor(right, left);
+  return isMarkedAs(left, right) || isMarkedAs(right, left);
 }
 
 /** Returns `undefined` if a wrong method would be marked correct. */

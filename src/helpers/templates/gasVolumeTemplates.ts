@@ -11,6 +11,7 @@ import {
 } from './reactions';
 import {
   createAtomicMassError,
+  createUndividedCoefficientError,
   deriveMolesFromMass,
   deriveTargetMoles,
   describeRatio,
@@ -143,10 +144,7 @@ export const GAS_VOLUME_TEMPLATES = [
         ],
         errors: [
           ...listRatioErrors(targetCm3, known, target),
-          known.coefficient > 1 && [
-            targetCm3 * known.coefficient,
-            `Divide by the ${known.coefficient} in front of ${known.formula} as well.`,
-          ],
+          createUndividedCoefficientError(targetCm3, known),
         ],
         coachSetup: {
           coach: 'gasVolume',

@@ -13,6 +13,7 @@ import {
 } from './reactions';
 import {
   createAtomicMassError,
+  createUndividedCoefficientError,
   deriveMolesFromMass,
   deriveReactingMass,
   deriveTargetMoles,
@@ -64,10 +65,7 @@ export const REACTING_MASS_TEMPLATES = [
         steps: ['The numbers in front of the formulae give the ratio of moles.', ...moles.steps],
         errors: [
           ...listRatioErrors(moles.value, known, target),
-          known.coefficient > 1 && [
-            moles.value * known.coefficient,
-            `Divide by the ${known.coefficient} in front of ${known.formula} as well.`,
-          ],
+          createUndividedCoefficientError(moles.value, known),
         ],
       };
     },

@@ -129,10 +129,14 @@ export const REPEAT_READING_TEMPLATES = [
       const typicalChange = random.pickInteger(4, sign > 0 ? 16 : 8);
       const trials = listIndexes(3).map(() => {
         const start = pickMeasurement(random, [19, 22], 1);
-        const size = pickMeasurement(random, [typicalChange, typicalChange + 0.8], 1);
-        return { start, size, end: createMeasurement(start.value + sign * size.value, 1) };
+        const magnitude = pickMeasurement(random, [typicalChange, typicalChange + 0.8], 1);
+        return {
+          start,
+          magnitude,
+          end: createMeasurement(start.value + sign * magnitude.value, 1),
+        };
       });
-      const total = sumValues(trials.map(({ size }) => size.value));
+      const total = sumValues(trials.map(({ magnitude }) => magnitude.value));
       return {
         context: [`A student adds ${mixture} in an insulated cup, in three trials.`],
         task: `Calculate the mean ${change} in temperature${sign > 0 ? '' : ', as a positive number'}.`,
@@ -146,11 +150,11 @@ export const REPEAT_READING_TEMPLATES = [
         decimalPlaces: 1,
         tolerancePct: 0,
         steps: [
-          ...trials.map(({ start, end, size }, index) => {
+          ...trials.map(({ start, end, magnitude }, index) => {
             const [higher, lower] = sign > 0 ? [end, start] : [start, end];
-            return `Trial ${index + 1}: ${higher.text} − ${lower.text} = ${size.text} °C`;
+            return `Trial ${index + 1}: ${higher.text} − ${lower.text} = ${magnitude.text} °C`;
           }),
-          `Mean = (${trials.map(({ size }) => size.text).join(' + ')}) ÷ 3 = ${formatWorking(total / 3)} °C`,
+          `Mean = (${trials.map(({ magnitude }) => magnitude.text).join(' + ')}) ÷ 3 = ${formatWorking(total / 3)} °C`,
         ],
         errors: [
           [
@@ -158,8 +162,8 @@ export const REPEAT_READING_TEMPLATES = [
             `That is the mean end temperature. Find the ${change} in each trial first.`,
           ],
           [total, 'That is the total. Divide it by the number of trials.'],
-          ...trials.map(({ size }): DraftError => [
-            size.value,
+          ...trials.map(({ magnitude }): DraftError => [
+            magnitude.value,
             `That is the ${change} in one trial. Find the mean of all three.`,
           ]),
         ],

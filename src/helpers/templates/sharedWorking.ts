@@ -71,6 +71,19 @@ export function listRatioErrors(correct: number, known: Species, target: Species
       ];
 }
 
+/** The error of scaling by the target's coefficient without dividing by that of `known`. */
+export function createUndividedCoefficientError(
+  correct: number,
+  { coefficient, formula }: Species,
+): DraftError {
+  return (
+    coefficient > 1 && [
+      correct * coefficient,
+      `Divide by the ${coefficient} in front of ${formula} as well.`,
+    ]
+  );
+}
+
 /** For an element such as O₂: the result of `calculate` with Aᵣ in place of Mᵣ. */
 export function createAtomicMassError(
   { formula, symbols, relativeMass }: Substance,
