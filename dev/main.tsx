@@ -9,27 +9,25 @@ import { repeatNativeLoops } from './preview/repeatNativeLoops';
 import { PhoneInsets } from './preview/PhoneInsets';
 import './preview/preview.css';
 
-/** With `fault=render`, opening any note fails, which shows the recovery screen. */
-function addRenderFault(content: Content): Content {
-  if (new URLSearchParams(window.location.search).get('fault') !== 'render') {
-    return content;
-  }
-  return {
-    ...content,
+/** Overrides of the content, keyed by the value of the `fault` parameter. */
+const CONTENT_FAULTS: Record<string, Partial<Content>> = {
+  render: {
     getNote(noteId) {
       throw new Error(`Simulated render failure for noteId ${noteId}`);
     },
-  };
-}
+  },
+  missing: { getNote: () => undefined, getQuestion: () => undefined },
+};
 
 async function startPreview(container: HTMLElement): Promise<void> {
+  const fault = new URLSearchParams(window.location.search).get('fault') ?? '';
   const content = createContent(CONTENT_FILES);
   // A phone has its fonts from the start, so no screen should have to fetch one.
   document.fonts.forEach(font => void font.load());
   const services = await createPreviewServices(content);
   createRoot(container).render(
     <PhoneInsets>
-      <App services={services} content={addRenderFault(content)} />
+      <App services={services} content={{ ...content, ...CONTENT_FAULTS[fault] }} />
     </PhoneInsets>,
   );
 }

@@ -10,6 +10,7 @@ import {
   pressButton,
   pressRadio,
   typeText,
+  waitForText,
 } from './steps';
 
 const QUESTION_KINDS = {
@@ -18,15 +19,17 @@ const QUESTION_KINDS = {
   ordering: (question: Question) => question.type === 'ordering',
 };
 
+const START_QUIZ_STEPS = [
+  openTab('Practice'),
+  pressButton('Energy changes'),
+  pressRadio(/^5 questions/),
+  pressButton('Start quiz'),
+];
+
 export const QUIZ_JOURNEYS: Journey[] = [
   {
     scenes: {
-      'quiz-question': [
-        openTab('Practice'),
-        pressButton('Energy changes'),
-        pressRadio(/^5 questions/),
-        pressButton('Start quiz'),
-      ],
+      'quiz-question': START_QUIZ_STEPS,
       'quiz-periodic-table': [pressButton('Periodic table')],
       'quiz-quit-sheet': [goBack(), pressButton('Leave')],
       'quiz-result': [pressButton('Keep going'), answerQuestions([true, false, true, false, true])],
@@ -37,6 +40,24 @@ export const QUIZ_JOURNEYS: Journey[] = [
         answerQuestions([true, true]),
       ],
     },
+  },
+  {
+    scenes: {
+      'quiz-answer-review-empty': [
+        ...START_QUIZ_STEPS,
+        pressButton('Leave'),
+        pressButton('Quit quiz'),
+        openTab('Home'),
+        pressButton(/^Progress/),
+        pressRadio(/history/i),
+        pressButton(/^Energy changes.*left early/i),
+        waitForText('No answers to show'),
+      ],
+    },
+  },
+  {
+    parameters: { fault: 'missing' },
+    scenes: { 'quiz-ended': [...START_QUIZ_STEPS, waitForText('This quiz has ended')] },
   },
   ...Object.entries(QUESTION_KINDS).map(([kind, isMatch]): Journey => ({
     scenes: {

@@ -22,7 +22,7 @@ export const STUDY_JOURNEYS: Journey[] = [
   {
     parameters: { learner: 'regular' },
     scenes: {
-      'study-topics': [openTab('Study')],
+      'study-topics': [openTab('Study'), waitForText('Paper 2')],
       'study-bookmarks': [pressButton('Bookmarks')],
       'study-topic-notes': [goBack(), pressButton('Chemical changes')],
       'study-topic-equations': [pressRadio('Key equations')],
@@ -63,6 +63,33 @@ export const STUDY_JOURNEYS: Journey[] = [
     parameters: { learner: 'teacher' },
     scenes: {
       'study-note-presentation': [openNote(WORKED_EXAMPLE_NOTE_ID)],
+      'study-note-figure-presentation': [goBack(), openNote(PRACTICAL_NOTE_ID)],
+      'study-term-sheet-presentation': [pressFirst('link')],
+    },
+  },
+  {
+    scenes: {
+      'study-search-outside-course': [
+        pressButton(/^Settings/),
+        pressButton('My course'),
+        pressRadio('Combined'),
+        goBack(),
+        goBack(),
+        openTab('Study'),
+        typeQuery('Search notes', 'nanoparticle risks'),
+        waitForText('Not in your course'),
+      ],
+      'study-note-outside-course': [
+        pressButton('Show anyway'),
+        pressFirst('button', /nanoparticle/i),
+        waitForText('Not in your course'),
+      ],
+    },
+  },
+  {
+    parameters: { fault: 'missing' },
+    scenes: {
+      'study-note-missing': [openNote(PRACTICAL_NOTE_ID), waitForText('Note not found')],
     },
   },
   {
