@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import type { ColourName } from '../theme/colours';
 import { RADII, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+const ICON_SIZE = 18;
 
 type Props = {
   label: string;
@@ -14,6 +16,7 @@ type Props = {
   isSelected?: boolean;
   /** Shares the spare width of its row. */
   grows?: boolean;
+  onLayout?: ViewProps['onLayout'];
   onPress(): void;
 };
 
@@ -25,13 +28,15 @@ export function Chip({
   role = 'button',
   isSelected = false,
   grows,
+  onLayout,
   onPress,
 }: Props): ReactElement {
-  const { colours } = useTheme();
+  const { colours, textScale } = useTheme();
   return (
     <Pressable
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
+      onLayout={onLayout}
       onPress={() => onPress()}
       style={[styles.target, grows && styles.grow]}
     >
@@ -51,7 +56,13 @@ export function Chip({
                 },
           ]}
         >
-          {icon && <Icon name={icon} size={18} colour={isSelected ? 'onPrimary' : iconColour} />}
+          {icon && (
+            <Icon
+              name={icon}
+              size={Math.round(ICON_SIZE * textScale)}
+              colour={isSelected ? 'onPrimary' : iconColour}
+            />
+          )}
           <Text
             preset="secondaryLabel"
             colour={isSelected ? 'onPrimary' : 'text'}
@@ -80,6 +91,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.card,
   },
-  tight: { paddingHorizontal: SPACING.sm, gap: SPACING.xs },
+  tight: { paddingHorizontal: 6, gap: SPACING.xs },
   label: { flexShrink: 1 },
 });

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { SCREEN_MARGIN, SPACING } from '../theme/metrics';
 import { Chip } from './Chip';
 import { ChipRow } from './ChipRow';
-import { Row } from './Row';
+import { ScrollingChipRow } from './ScrollingChipRow';
 
 export type Choice<Value> = { value: Value; label: string };
 
@@ -24,38 +22,19 @@ export function ChoiceChips<Value extends string | number>({
   layout = 'wrap',
   onChange,
 }: Props<Value>): ReactElement {
-  const chips = choices.map(choice => (
-    <Chip
-      key={choice.value}
-      role="radio"
-      label={choice.label}
-      isSelected={choice.value === value}
-      grows={layout === 'fill'}
-      onPress={() => onChange(choice.value)}
-    />
-  ));
-  if (layout !== 'scroll') {
-    return (
-      <ChipRow role="radiogroup" aria-label={label}>
-        {chips}
-      </ChipRow>
-    );
-  }
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-    >
-      <Row role="radiogroup" aria-label={label} style={styles.scrolledRow}>
-        {chips}
-      </Row>
-    </ScrollView>
+  const chips = choices.map(choice => ({
+    role: 'radio' as const,
+    label: choice.label,
+    isSelected: choice.value === value,
+    onPress: () => onChange(choice.value),
+  }));
+  return layout === 'scroll' ? (
+    <ScrollingChipRow label={label} chips={chips} />
+  ) : (
+    <ChipRow role="radiogroup" aria-label={label}>
+      {chips.map((chip, index) => (
+        <Chip key={index} {...chip} grows={layout === 'fill'} />
+      ))}
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN, marginVertical: -SPACING.xs },
-  scrolledRow: { paddingHorizontal: SCREEN_MARGIN },
-});

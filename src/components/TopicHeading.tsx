@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { describeMastery, getMasteryPct } from '../helpers/progress/mastery';
+import { joinDetails } from '../helpers/text/joinDetails';
 import type { Topic } from '../types/course';
 import type { TopicMastery } from '../types/learnerData';
 import { Row } from './Row';
@@ -23,7 +24,13 @@ export function TopicHeading({ topic, mastery }: Props): ReactElement {
           {topic.title}
         </Text>
         <Text preset="secondary" colour="textMuted">
-          {`${describeMastery(mastery)}${bestScorePct === null ? '' : ` · best\u00A0score\u00A0${bestScorePct}%`}`}
+          {joinDetails(
+            [
+              describeMastery(mastery),
+              bestScorePct !== null && `Best\u00A0score\u00A0${bestScorePct}%`,
+            ],
+            isNarrow,
+          )}
         </Text>
       </Stack>
     </Row>

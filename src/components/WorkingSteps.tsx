@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Working } from '../helpers/notes/parseWorking';
 import { Chip } from './Chip';
 import { ChipRow } from './ChipRow';
@@ -31,9 +32,9 @@ export function WorkingSteps({
       {introduction.map(renderParagraph)}
       <NumberedSteps steps={steps.slice(0, visibleCount)} onTermPress={onTermPress} />
       {isComplete && answer && (
-        <Row gap="md">
+        <Row gap="md" align="flex-start">
           <Marker icon="check-bold" colour="success" surface="successSurface" />
-          <Stack fills>
+          <Stack fills style={styles.answer}>
             <RichText preset="label" colour="success">
               {answer}
             </RichText>
@@ -54,3 +55,5 @@ export function WorkingSteps({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ answer: { alignSelf: 'center' } });

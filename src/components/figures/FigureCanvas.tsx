@@ -7,7 +7,7 @@ import { SPACING } from '../../theme/metrics';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
 import { Stack } from '../Stack';
-import { MAX_FONT_SCALE } from '../Text';
+import { MAX_FONT_SCALE, Text } from '../Text';
 
 type Props = {
   description: string;
@@ -71,9 +71,14 @@ export function FigureCanvas({
         />
       </ChipRow>
       {isEnlarged ? (
-        <ScrollView horizontal persistentScrollbar tabIndex={0}>
-          {renderImage(enlargedScale, 0)}
-        </ScrollView>
+        <>
+          <ScrollView horizontal persistentScrollbar tabIndex={0}>
+            {renderImage(enlargedScale, 0)}
+          </ScrollView>
+          <Text aria-hidden preset="captionLabel" colour="primary" align="right">
+            Swipe for more →
+          </Text>
+        </>
       ) : (
         renderImage(fittedScale, bleed)
       )}

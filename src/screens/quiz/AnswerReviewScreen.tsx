@@ -13,6 +13,7 @@ import { AnswerInput } from './AnswerInput';
 import { FeedbackCard } from './FeedbackCard';
 import { MissingAttempt } from './MissingAttempt';
 import { QuestionPrompt } from './QuestionPrompt';
+import { useIsFeedbackInFirstPane } from './useIsFeedbackInFirstPane';
 
 function ignoreDraft(): void {}
 
@@ -44,6 +45,7 @@ export function AnswerReviewScreen({
     ),
   );
   const page = pages[index];
+  const isFeedbackInFirstPane = useIsFeedbackInFirstPane(page?.question);
   if (!page) {
     return <MissingAttempt onBack={navigation.goBack} />;
   }
@@ -67,7 +69,12 @@ export function AnswerReviewScreen({
     >
       <TwoPanes
         key={index}
-        first={<QuestionPrompt question={page.question} />}
+        first={
+          <>
+            <QuestionPrompt question={page.question} />
+            {isFeedbackInFirstPane && <FeedbackCard {...page} />}
+          </>
+        }
         second={
           <>
             <AnswerInput
@@ -76,7 +83,7 @@ export function AnswerReviewScreen({
               draft={null}
               onDraftChange={ignoreDraft}
             />
-            <FeedbackCard {...page} />
+            {!isFeedbackInFirstPane && <FeedbackCard {...page} />}
           </>
         }
       />

@@ -8,7 +8,7 @@ export function MissingAttempt({ onBack }: { onBack(): void }): ReactElement {
     <Screen header={<Header title="Your answers" onBack={onBack} />}>
       <EmptyState
         title="No answers to show"
-        message="This quiz has no saved answers to look back at."
+        message="This quiz has no saved answers."
         actionLabel="Go back"
         onAction={onBack}
       />

@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Bubbles } from '../../components/Bubbles';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { StatCard } from '../../components/StatCard';
@@ -41,7 +43,8 @@ export function QuizSummary({ attempt }: { attempt: FinishedAttempt }): ReactEle
   const scorePct = calculateScorePct(score, answers.length);
   return (
     <>
-      <Stack gap="lg" isCentred>
+      <Stack gap="lg" isCentred style={styles.headline}>
+        {scorePct === 100 && !isPresenting && <Bubbles isRising />}
         <ScoreRing score={score} questionCount={answers.length} />
         <Stack gap="xs">
           <Text role="heading" preset="title" align="center">
@@ -74,3 +77,5 @@ export function QuizSummary({ attempt }: { attempt: FinishedAttempt }): ReactEle
     </>
   );
 }
+
+const styles = StyleSheet.create({ headline: { overflow: 'hidden' } });

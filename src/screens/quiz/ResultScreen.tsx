@@ -10,6 +10,7 @@ import { useContent } from '../../providers/ContentProvider';
 import { useAppDispatch, useAppSelector } from '../../providers/StoreProvider';
 import { selectAttempt, selectCourseLevel } from '../../store/selectors';
 import { listRetryQuestionIds, startRetry } from '../../store/startThunks';
+import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import type { ScreenProps } from '../../types/routes';
 import { ButtonGroup } from './ButtonGroup';
@@ -33,6 +34,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
 
   const { source, score, answers, xpEarned } = attempt;
   const isChallenge = source.kind === 'challenge';
+  const hasWrongAnswers = score < answers.length;
   const canRetry = listRetryQuestionIds(attempt, content, level).length > 0;
 
   const retryWrongAnswers = (): void => {
@@ -42,9 +44,27 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
   const closeResult = (): void =>
     isChallenge ? navigation.popTo('Tabs', { screen: 'Challenge' }) : navigation.goBack();
 
+  const summary = isChallenge ? (
+    <ChallengeDoneCard
+      streak={currentStreak}
+      result={{ score, questionCount: answers.length, xpEarned }}
+      isCelebrating
+    />
+  ) : (
+    <QuizSummary attempt={attempt} />
+  );
+  const details = (
+    <>
+      {!isPresenting && <LevelCard totalXp={totalXp} />}
+      <WrongAnswerList
+        answers={answers}
+        onReview={questionId => navigation.navigate('AnswerReview', { attemptId, questionId })}
+      />
+    </>
+  );
   return (
     <Screen
-      hasTwoPanes
+      hasTwoPanes={hasWrongAnswers}
       footer={
         <DoubleTapGuard>
           <ButtonGroup
@@ -57,34 +77,21 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
         </DoubleTapGuard>
       }
     >
-      <View style={isWide && styles.centred}>
-        <TwoPanes
-          first={
-            isChallenge ? (
-              <ChallengeDoneCard
-                streak={currentStreak}
-                result={{ score, questionCount: answers.length, xpEarned }}
-                isCelebrating
-              />
-            ) : (
-              <QuizSummary attempt={attempt} />
-            )
-          }
-          second={
-            <>
-              {!isPresenting && <LevelCard totalXp={totalXp} />}
-              <WrongAnswerList
-                answers={answers}
-                onReview={questionId =>
-                  navigation.navigate('AnswerReview', { attemptId, questionId })
-                }
-              />
-            </>
-          }
-        />
+      <View style={[styles.content, isWide && styles.centred]}>
+        {hasWrongAnswers ? (
+          <TwoPanes first={summary} second={details} />
+        ) : (
+          <>
+            {summary}
+            {details}
+          </>
+        )}
       </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ centred: { marginVertical: 'auto' } });
+const styles = StyleSheet.create({
+  content: { gap: SPACING.lg },
+  centred: { marginVertical: 'auto' },
+});

@@ -15,7 +15,8 @@ const CIRCLE = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, fill: 'none', strokeWidt
 type Props = { score: number; questionCount: number };
 
 export function ScoreRing({ score, questionCount }: Props): ReactElement {
-  const { colours } = useTheme();
+  const { colours, textScale } = useTheme();
+  const size = SIZE * textScale;
   const scorePct = calculateScorePct(score, questionCount);
   const drawnPct = useCountUp(scorePct);
   return (
@@ -23,10 +24,10 @@ export function ScoreRing({ score, questionCount }: Props): ReactElement {
       accessible
       role="img"
       aria-label={`Score ${scorePct}%, ${score} of ${questionCount}`}
-      style={styles.ring}
+      style={[styles.ring, { width: size, height: size }]}
     >
       <View aria-hidden style={styles.arc}>
-        <Svg width={SIZE} height={SIZE}>
+        <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
           <Circle {...CIRCLE} stroke={colours.border} />
           {drawnPct > 0 && (
             <Circle
@@ -38,11 +39,7 @@ export function ScoreRing({ score, questionCount }: Props): ReactElement {
           )}
         </Svg>
       </View>
-      <Text
-        preset="display"
-        allowFontScaling={false}
-        style={styles.percentage}
-      >{`${scorePct}%`}</Text>
+      <Text preset="display" allowFontScaling={false}>{`${scorePct}%`}</Text>
       <Text
         preset="secondary"
         colour="textMuted"
@@ -53,8 +50,6 @@ export function ScoreRing({ score, questionCount }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
-  // The ring has a fixed size, so its percentage keeps its size in presentation mode.
-  percentage: { fontSize: 44, lineHeight: 50 },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   arc: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

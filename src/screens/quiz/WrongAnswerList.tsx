@@ -18,7 +18,7 @@ type Props = { answers: MarkedAnswer[]; onReview(questionId: string): void };
 export function WrongAnswerList({ answers, onReview }: Props): ReactElement | null {
   const { getQuestion } = useContent();
   const { colours } = useTheme();
-  const { isTextOversized } = useLayout();
+  const { isNarrow, isTextOversized } = useLayout();
   const questions = answers
     .filter(answer => !answer.correct)
     .flatMap(answer => getQuestion(answer.questionId) ?? []);
@@ -39,9 +39,9 @@ export function WrongAnswerList({ answers, onReview }: Props): ReactElement | nu
               pressed && { backgroundColor: colours.surfaceMuted },
             ]}
           >
-            {!isTextOversized && <Icon name="close-circle" colour="error" size={22} />}
+            {!isNarrow && <Icon name="close-circle" colour="error" size={22} />}
             <Stack fills={!isTextOversized}>
-              <RichText preset="secondary" numberOfLines={2}>
+              <RichText preset="secondary" numberOfLines={isNarrow ? 3 : 2}>
                 {getPlainText(stem).replaceAll('\n', ' ')}
               </RichText>
             </Stack>

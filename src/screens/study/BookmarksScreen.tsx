@@ -11,7 +11,7 @@ import { NoteRow } from './NoteRow';
 export function BookmarksScreen({ navigation }: ScreenProps<'Bookmarks'>): ReactElement {
   const { getNote } = useContent();
   const bookmarks = useAppSelector(state => state.bookmarks.items);
-  // A note that is unstarred here stays listed until the screen closes, so a slip can be undone.
+  // A note that is unstarred here stays listed until the screen closes, so the removal can be undone.
   const [initialBookmarks] = useState(bookmarks);
   const noteIds = new Set([...initialBookmarks, ...bookmarks].map(bookmark => bookmark.noteId));
   return (

@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { ChecklistBar } from '../../components/ChecklistBar';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { useLayout } from '../../components/useLayout';
 import { countStatuses } from '../../helpers/checklist/checklistItems';
+import { joinDetails } from '../../helpers/text/joinDetails';
 import { useAppNavigation } from '../../providers/useAppNavigation';
 import { useChecklist } from '../../providers/useChecklist';
 import type { Topic } from '../../types/course';
@@ -11,12 +13,16 @@ export function ChecklistLink({ topic }: { topic: Topic }): ReactElement {
   const navigation = useAppNavigation();
   const items = useChecklist(topic);
   const counts = countStatuses(items);
-  const workSummary = counts.needsWork > 0 ? ` · ${counts.needsWork} to work on` : '';
+  const { isNarrow } = useLayout();
+  const details = [
+    `${counts.secure} of ${items.length} sections secure`,
+    counts.needsWork > 0 && `${counts.needsWork} to work on`,
+  ];
   return (
     <ListCard>
       <ListRow
         title="Checklist"
-        subtitle={`${counts.secure} of ${items.length} sections secure${workSummary}`}
+        subtitle={joinDetails(details, isNarrow)}
         detail={<ChecklistBar counts={counts} />}
         onPress={() => navigation.navigate('Checklist', { topicId: topic.id })}
       />

@@ -4,6 +4,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { RichText } from '../../components/RichText';
 import { Row } from '../../components/Row';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { WorkingSteps } from '../../components/WorkingSteps';
 import type { FencedBlock } from '../../helpers/notes/fencedBlocks';
@@ -49,9 +50,11 @@ export function NoteBlock({ block: { name, text }, onTermPress }: Props): ReactE
       <Card>
         <Row>
           <Icon name="pencil-outline" colour="primary" size={20} />
-          <Text preset="label" colour="primary">
-            Worked example
-          </Text>
+          <Stack fills>
+            <Text preset="label" colour="primary">
+              Worked example
+            </Text>
+          </Stack>
         </Row>
         <WorkingSteps working={parseWorking(text)} onTermPress={onTermPress} />
       </Card>

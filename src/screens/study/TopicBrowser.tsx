@@ -7,6 +7,7 @@ import { TopicsByPaper } from '../../components/TopicsByPaper';
 import { useLayout } from '../../components/useLayout';
 import { describeMastery } from '../../helpers/progress/mastery';
 import { formatCount } from '../../helpers/text/formatCount';
+import { joinDetails } from '../../helpers/text/joinDetails';
 import { useContent } from '../../providers/ContentProvider';
 import { useAppSelector } from '../../providers/StoreProvider';
 import { useAppNavigation } from '../../providers/useAppNavigation';
@@ -18,7 +19,7 @@ export const TopicBrowser = memo(function TopicBrowser(): ReactElement {
   const navigation = useAppNavigation();
   const openTopic = useTopicOpener('Topic');
   const { topics } = useContent();
-  const { columnStyle, isWide } = useLayout(true);
+  const { columnStyle, isWide, isNarrow } = useLayout(true);
   const masteryByTopic = useAppSelector(state => state.mastery.topics);
   const notes = useCourseNotes('note');
   return (
@@ -31,7 +32,7 @@ export const TopicBrowser = memo(function TopicBrowser(): ReactElement {
         <Chip
           grows={!isWide}
           label="Bookmarks"
-          icon="star"
+          icon={isNarrow ? undefined : 'star'}
           iconColour="star"
           onPress={() => navigation.navigate('Bookmarks')}
         />
@@ -49,7 +50,13 @@ export const TopicBrowser = memo(function TopicBrowser(): ReactElement {
             key={topic.id}
             topic={topic}
             mastery={masteryByTopic[topic.id]}
-            subtitle={`${formatCount(notes.filter(note => note.topicId === topic.id).length, 'note')} · ${describeMastery(masteryByTopic[topic.id]).toLowerCase()}`}
+            subtitle={joinDetails(
+              [
+                formatCount(notes.filter(note => note.topicId === topic.id).length, 'note'),
+                describeMastery(masteryByTopic[topic.id]),
+              ],
+              isNarrow,
+            )}
             onPress={openTopic}
           />
         )}

@@ -31,6 +31,10 @@ describe('preventAwkwardBreaks', () => {
     expect(preventAwkwardBreaks('and C–Cl 346')).toBe('and C–\u2060Cl\u00A0346');
   });
 
+  it('binds a suffix to its hyphen', () => {
+    expect(preventAwkwardBreaks('a non-metal in **-ide**')).toBe('a non-metal in **-\u2060ide**');
+  });
+
   it('does not mistake the start of a word for a unit', () => {
     expect(preventAwkwardBreaks('2 gases')).toBe('2 gases');
   });

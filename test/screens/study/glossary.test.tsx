@@ -41,6 +41,23 @@ it('highlights the letter that the list has scrolled to', async () => {
   expect(screen.getByRole('radio', { name: /Jump to [BC]/, checked: true })).toBeOnTheScreen();
 });
 
+it('highlights one of the last letters after a scroll straight to the end', async () => {
+  await openGlossary();
+  const { data } = screen.getByTestId('glossary-list').props;
+  const height = data.at(-1).offset + data.at(-1).height;
+
+  fireEvent.scroll(screen.getByTestId('glossary-list'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: height - 600 },
+      contentSize: { width: 390, height },
+      layoutMeasurement: { width: 390, height: 600 },
+    },
+  });
+  await advanceTime(300);
+
+  expect(screen.getByRole('radio', { name: /Jump to [V-Z]/, checked: true })).toBeOnTheScreen();
+});
+
 it('finds a term from an American spelling with stray spaces', async () => {
   await openGlossary();
 

@@ -28,7 +28,7 @@ async function searchOnFoundation(query) {
 
 describe('a topic', () => {
   it.each([
-    ['Key equations', 'temperature change = final temperature − initial temperature'],
+    ['Key equations', 'final temperature − initial temperature'],
     ['Definitions', 'Exothermic'],
     ['Symbols and units', 'Kilojoule'],
     ['Required practicals', 'Measuring temperature changes'],

@@ -9,6 +9,7 @@ import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { TwoPanes } from '../../../components/TwoPanes';
 import { useRevealedSteps } from '../../../components/useRevealedSteps';
+import { useTheme } from '../../../theme/theme';
 import type { WrittenQuestion } from '../../../types/questions';
 
 type Props = { question: WrittenQuestion; answerText: string };
@@ -21,6 +22,7 @@ export const AnswerComparison = memo(function AnswerComparison({
   const { visibleCount, isComplete, revealNextStep } = useRevealedSteps(
     indicativePoints.length + 1,
   );
+  const { isPresenting } = useTheme();
   const hasText = answerText.trim() !== '';
   const ownAnswerCard = (
     <Callout tone="neutral" icon="pencil-outline" title="Your answer">
@@ -81,7 +83,7 @@ export const AnswerComparison = memo(function AnswerComparison({
     <TwoPanes
       first={
         <>
-          {ownAnswerCard}
+          {(hasText || !isPresenting) && ownAnswerCard}
           {pointsCard}
         </>
       }

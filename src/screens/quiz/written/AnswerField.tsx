@@ -13,7 +13,7 @@ import type { WrittenQuestion } from '../../../types/questions';
 import { QUESTION_STYLES } from './questionStyles';
 import { useWrittenAnswer } from './useWrittenAnswer';
 
-/** Stores every edit. It has no `maxLength`, which would cut a long paste short without a word. */
+/** Stores every edit. It has no `maxLength`, which would silently truncate a long paste. */
 export function AnswerField({ question }: { question: WrittenQuestion }): ReactElement {
   const { answer, changeAnswer } = useWrittenAnswer(question.id);
   const [lengthError, setLengthError] = useState<string>();

@@ -24,14 +24,13 @@ export const WrittenQuestionRow = memo(function WrittenQuestionRow({
     getAnswerStatus(state.writtenAnswers[question.id] ?? EMPTY_WRITTEN_ANSWER),
   );
   const mark = useAppSelector(state => state.writtenAnswers[question.id]?.mark);
-  const styleLabel = QUESTION_STYLES[question.style].label;
   return (
     <ListRow
       title={question.title}
       detail={
         <Row gap="xs" wraps>
-          <Text preset="secondary" colour="textMuted" style={styles.status}>
-            {status === 'notStarted' ? `${styleLabel} · not started` : styleLabel}
+          <Text preset="secondary" colour="textMuted" style={styles.label}>
+            {QUESTION_STYLES[question.style].label}
           </Text>
           {status === 'draft' && <Badge label="Draft" colour="warning" />}
           {status === 'unmarked' && <Badge label="Ready to mark" colour="blue" />}
@@ -46,4 +45,4 @@ export const WrittenQuestionRow = memo(function WrittenQuestionRow({
   );
 });
 
-const styles = StyleSheet.create({ status: { flexShrink: 1 } });
+const styles = StyleSheet.create({ label: { flexShrink: 1 } });

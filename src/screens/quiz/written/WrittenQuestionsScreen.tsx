@@ -4,10 +4,10 @@ import { Card } from '../../../components/Card';
 import { Header } from '../../../components/Header';
 import { ListCard } from '../../../components/ListCard';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { TileHeading } from '../../../components/TileHeading';
 import { TopicTile } from '../../../components/TopicTile';
 import { useLayout } from '../../../components/useLayout';
 import { isInCourse } from '../../../helpers/course/isInCourse';
@@ -57,14 +57,7 @@ export function WrittenQuestionsScreen({
         ListHeaderComponent={<MarkedCountCard questions={questions} />}
         renderItem={({ item: { topic, topicQuestions } }) => (
           <Stack gap="md" style={styles.group}>
-            <Row gap="md">
-              <TopicTile topic={topic} size={40} />
-              <Stack fills>
-                <Text role="heading" aria-level={2} preset="heading">
-                  {topic.title}
-                </Text>
-              </Stack>
-            </Row>
+            <TileHeading title={topic.title} tile={<TopicTile topic={topic} size={40} />} />
             <ListCard>
               {topicQuestions.map(question => (
                 <WrittenQuestionRow key={question.id} question={question} />

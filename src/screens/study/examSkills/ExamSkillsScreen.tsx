@@ -3,10 +3,9 @@ import { Header } from '../../../components/Header';
 import { IconTile } from '../../../components/IconTile';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
-import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { TileHeading } from '../../../components/TileHeading';
 import { TwoPanes } from '../../../components/TwoPanes';
 import { useContent } from '../../../providers/ContentProvider';
 import type { ExamSkill } from '../../../types/notes';
@@ -21,14 +20,7 @@ export function ExamSkillsScreen({ navigation }: ScreenProps<'ExamSkills'>): Rea
     const { title, icon, colour } = EXAM_SKILL_SECTIONS[section];
     return (
       <Stack gap="md">
-        <Row gap="md">
-          <IconTile icon={icon} colour={colour} size={36} />
-          <Stack fills>
-            <Text role="heading" aria-level={2} preset="heading">
-              {title}
-            </Text>
-          </Stack>
-        </Row>
+        <TileHeading title={title} tile={<IconTile icon={icon} colour={colour} size={36} />} />
         <ListCard>
           {listExamSkills()
             .filter(skill => skill.section === section)

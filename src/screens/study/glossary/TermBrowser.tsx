@@ -61,10 +61,10 @@ export const TermBrowser = memo(function TermBrowser({
   }, []);
 
   function trackLetter({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    const topLetter = findLetterAtOffset(rows, contentOffset.y) ?? currentLetter;
+    const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
     // The last letters cannot reach the top of the list, so a jump to one keeps its highlight.
-    if (contentOffset.y + layoutMeasurement.height < contentSize.height - 1) {
-      setCurrentLetter(findLetterAtOffset(rows, contentOffset.y) ?? currentLetter);
-    }
+    setCurrentLetter(letter => (isAtEnd && letter > topLetter ? letter : topLetter));
   }
 
   return (
