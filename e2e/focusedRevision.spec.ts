@@ -98,3 +98,26 @@ test('a teacher and a learner on another device get the same quiz from one code'
   expect(await listServedQuestions(learnerPage, 5)).toEqual(expectedQuestions);
   await learnerPage.close();
 });
+
+test('a small phone scrolls to the subtopics when they are offered', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPreview(page);
+  await pressControl(page, 'Practice', 'tab');
+  await pressControl(page, 'Quantitative chemistry');
+
+  await pressControl(page, 'Choose subtopics', 'radio');
+
+  await expect(page.getByRole('checkbox').first()).toBeInViewport({ ratio: 1 });
+});
+
+test('a small phone scrolls to the message about too few taught topics', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPreview(page);
+  await pressControl(page, /^Choose your course/);
+
+  for (let index = 2; index < 10; index += 1) {
+    await page.getByRole('checkbox').nth(index).click();
+  }
+
+  await expect(page.getByText('Keep at least 3 topics')).toBeInViewport({ ratio: 1 });
+});

@@ -3,6 +3,7 @@ import { BelowFold } from '../../components/BelowFold';
 import { ChallengeCard } from '../../components/ChallengeCard';
 import { Screen } from '../../components/Screen';
 import { TwoPanes } from '../../components/TwoPanes';
+import { useLayout } from '../../components/useLayout';
 import { useTodaysChallenge } from '../../providers/useTodaysChallenge';
 import { useTheme } from '../../theme/theme';
 import { CoachTiles } from './CoachTiles';
@@ -23,6 +24,7 @@ function TodaysChallenge(): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const { isPresenting } = useTheme();
+  const { isWide } = useLayout();
   return (
     <Screen isTab hasTwoPanes>
       <Greeting />
@@ -39,9 +41,13 @@ export function HomeScreen(): ReactElement {
           </>
         }
         second={
-          <BelowFold>
+          isWide ? (
             <TopicShortcuts />
-          </BelowFold>
+          ) : (
+            <BelowFold>
+              <TopicShortcuts />
+            </BelowFold>
+          )
         }
       />
     </Screen>

@@ -2,8 +2,10 @@ import { useMemo, type ReactElement } from 'react';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { PendingQuizCard } from '../../components/PendingQuizCard';
+import { useLayout } from '../../components/useLayout';
 import { listChecklistItems } from '../../helpers/checklist/checklistItems';
 import { findNextStep } from '../../helpers/checklist/findNextStep';
+import { joinDetails } from '../../helpers/text/joinDetails';
 import { useContent } from '../../providers/ContentProvider';
 import { useAppSelector } from '../../providers/StoreProvider';
 import { useAppNavigation } from '../../providers/useAppNavigation';
@@ -14,14 +16,15 @@ import type { ChecklistItem } from '../../types/checklist';
 
 function describeReason({ status, results }: ChecklistItem): string {
   if (status === 'notStarted') {
-    return 'new to you';
+    return 'New to you';
   }
-  return results.at(-1) ? 'nearly secure' : 'needs work';
+  return results.at(-1) ? 'Nearly secure' : 'Needs work';
 }
 
 /** Today's review, and the one section of the taught topics that is most worth practising. */
 export function NextSteps(): ReactElement {
   const navigation = useAppNavigation();
+  const { isNarrow } = useLayout();
   const { topics } = useContent();
   const level = useAppSelector(selectCourseLevel);
   const taughtTopicIds = useAppSelector(state => state.settings.taughtTopicIds);
@@ -40,7 +43,7 @@ export function NextSteps(): ReactElement {
       {nextStep && (
         <ListRow
           title={nextStep.section.title}
-          subtitle={`Suggested · ${describeReason(nextStep)}`}
+          subtitle={joinDetails(['Suggested', describeReason(nextStep)], isNarrow)}
           leading={<IconTile icon="target" colour={TOPIC_COLOURS[nextStep.topicId]} />}
           onPress={() =>
             navigation.navigate('QuizSetup', {

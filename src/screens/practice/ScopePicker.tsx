@@ -4,13 +4,14 @@ import { ChoiceRow } from '../../components/ChoiceRow';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListCard } from '../../components/ListCard';
+import { ScrollIntoView } from '../../components/ScrollIntoView';
 import { Section } from '../../components/Section';
 import { listCourseSubtopics } from '../../helpers/course/courseSections';
 import { getPracticalNumber } from '../../helpers/course/getPracticalNumber';
 import { getSectionTitle } from '../../helpers/course/resolveQuizScope';
 import { useCourseNotes } from '../../providers/useCourseNotes';
 import { TOPIC_COLOURS } from '../../theme/colours';
-import { SPACING } from '../../theme/metrics';
+import { CONTROL_HEIGHT, SPACING } from '../../theme/metrics';
 import type { CourseLevel, Topic } from '../../types/course';
 import type { QuizScope } from '../../types/quizSetup';
 import { SubtopicRow } from './SubtopicRow';
@@ -58,6 +59,24 @@ export function ScopePicker({ topic, level, initialScope, scope, onChange }: Pro
     );
   }
 
+  /** Scrolls to the first row, because a small phone shows none of them below their option. */
+  function renderSubtopics(checkedIds: string[]): ReactElement[] {
+    return subtopics.map((subtopic, index) => {
+      const row = (
+        <SubtopicRow
+          subtopic={subtopic}
+          subtopicIds={checkedIds}
+          onChange={subtopicIds => onChange({ kind: 'subtopics', subtopicIds })}
+        />
+      );
+      return (
+        <View key={subtopic.id} style={styles.subtopic}>
+          {index === 0 ? <ScrollIntoView maxHeight={CONTROL_HEIGHT}>{row}</ScrollIntoView> : row}
+        </View>
+      );
+    });
+  }
+
   const wholeTopicOption = renderOption({ kind: 'topic' }, 'Whole topic', 'Counts for best score');
   return (
     <Section title="Questions from" isMinor>
@@ -75,16 +94,7 @@ export function ScopePicker({ topic, level, initialScope, scope, onChange }: Pro
               'Choose subtopics',
               'Pick one or more',
             )}
-          {scope.kind === 'subtopics' &&
-            subtopics.map(subtopic => (
-              <View key={subtopic.id} style={styles.subtopic}>
-                <SubtopicRow
-                  subtopic={subtopic}
-                  subtopicIds={scope.subtopicIds}
-                  onChange={subtopicIds => onChange({ kind: 'subtopics', subtopicIds })}
-                />
-              </View>
-            ))}
+          {scope.kind === 'subtopics' && renderSubtopics(scope.subtopicIds)}
           {practicals.map(({ practicalId, title }) =>
             renderOption(
               { kind: 'practical', practicalId },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { FieldMessage } from '../../components/FieldMessage';
 import { ListCard } from '../../components/ListCard';
+import { ScrollIntoView } from '../../components/ScrollIntoView';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { TopicTile } from '../../components/TopicTile';
@@ -11,7 +12,7 @@ import { toggleItem } from '../../helpers/collections/toggleItem';
 import { listCourseSections } from '../../helpers/course/courseSections';
 import { formatCount } from '../../helpers/text/formatCount';
 import { useContent } from '../../providers/ContentProvider';
-import { SPACING } from '../../theme/metrics';
+import { CONTROL_HEIGHT, SPACING } from '../../theme/metrics';
 import type { CourseLevel, TopicId } from '../../types/course';
 
 type Props = { level: CourseLevel; taughtTopicIds: TopicId[]; onChange(topicIds: TopicId[]): void };
@@ -51,12 +52,14 @@ export function MyCourseTopics({ level, taughtTopicIds, onChange }: Props): Reac
               onPress={() => toggleTopic(topic.id)}
             />
             {topic.id === rejectedTopicId && (
-              <View style={styles.message}>
-                <FieldMessage
-                  tone="warning"
-                  message={`Keep at least ${MIN_CHALLENGE_TOPIC_COUNT} topics, so each challenge is a mix. Tick another one first.`}
-                />
-              </View>
+              <ScrollIntoView maxHeight={CONTROL_HEIGHT}>
+                <View style={styles.message}>
+                  <FieldMessage
+                    tone="warning"
+                    message={`Keep at least ${MIN_CHALLENGE_TOPIC_COUNT} topics, so each challenge is a mix. Tick another one first.`}
+                  />
+                </View>
+              </ScrollIntoView>
             )}
           </View>
         ))}
