@@ -3,12 +3,13 @@ import type { PermissionStatus, Reminders } from '../../src/types/services';
 export type FakeReminders = Reminders & {
   permissionStatus: PermissionStatus;
   scheduledDates: Date[];
-  /** Simulates a tap on a reminder. */
+  /** Simulates a tap on a reminder. A tap before any listener is added goes to the first one. */
   pressReminder(): void;
 };
 
 export function createFakeReminders(): FakeReminders {
   const listeners = new Set<() => void>();
+  let hasPendingPress = false;
   const reminders: FakeReminders = {
     permissionStatus: 'granted',
     scheduledDates: [],
@@ -22,9 +23,15 @@ export function createFakeReminders(): FakeReminders {
     getPermissionStatus: async () => reminders.permissionStatus,
     addPressListener(listener) {
       listeners.add(listener);
+      if (hasPendingPress) {
+        reminders.pressReminder();
+      }
       return () => listeners.delete(listener);
     },
-    pressReminder: () => listeners.forEach(listener => listener()),
+    pressReminder() {
+      hasPendingPress = listeners.size === 0;
+      listeners.forEach(listener => listener());
+    },
   };
   return reminders;
 }

@@ -37,5 +37,8 @@ export async function createPreviewServices(content: Content): Promise<Services>
     idGenerator: createFakeIdGenerator(seed ?? String(Date.now())),
   });
   services.reminders.permissionStatus = reminders === 'denied' ? 'denied' : 'granted';
+  if (reminders === 'pressed') {
+    services.reminders.pressReminder();
+  }
   return services;
 }

@@ -1,5 +1,16 @@
-import type { Journey } from './journey';
-import { answerQuestions, goBack, openTab, pressButton, waitForText } from './steps';
+import { reloadPreview } from '../support/previewActions';
+import type { Journey, Step } from './journey';
+import { answerQuestions, goBack, openTab, pressButton, pressSwitch, waitForText } from './steps';
+
+/** Relaunches the app with its stored data and with `parameters` added to the URL. */
+function relaunchApp(parameters: Record<string, string>): Step {
+  return async page => {
+    const url = new URL(page.url());
+    Object.entries(parameters).forEach(([name, value]) => url.searchParams.set(name, value));
+    await page.evaluate(href => history.replaceState(null, '', href), url.href);
+    await reloadPreview(page);
+  };
+}
 
 export const HOME_JOURNEYS: Journey[] = [
   {
@@ -25,6 +36,30 @@ export const HOME_JOURNEYS: Journey[] = [
     },
   },
   {
+    parameters: { learner: 'regular' },
+    scenes: {
+      'challenge-unfinished-quiz': [
+        pressButton(/questions to review/),
+        answerQuestions([true]),
+        relaunchApp({ reminders: 'pressed' }),
+        waitForText('Finish your quiz'),
+      ],
+      'home-unfinished-quiz': [openTab('Home')],
+      'challenge-reminder-on': [
+        openTab('Challenge'),
+        pressButton('Daily reminder'),
+        pressSwitch('Daily reminder'),
+        goBack(),
+        waitForText('On, at 18:00'),
+      ],
+      'home-reminder-withdrawn': [
+        relaunchApp({ reminders: 'denied', date: '2027-01-14T19:00' }),
+        waitForText('Your reminder has been turned off'),
+      ],
+      'challenge-streak-lost': [openTab('Challenge')],
+    },
+  },
+  {
     parameters: { learner: 'teacher' },
     scenes: {
       'home-presentation': [openTab('Home')],
@@ -34,6 +69,13 @@ export const HOME_JOURNEYS: Journey[] = [
       'tools-presentation': [openTab('Tools')],
       'progress-presentation': [openTab('Home'), pressButton(/^Progress/)],
       'settings-presentation': [goBack(), pressButton(/^Settings/)],
+      'challenge-done-presentation': [
+        goBack(),
+        openTab('Challenge'),
+        pressButton(/^Start/),
+        answerQuestions([true, true, true, false, true]),
+        pressButton(/^Done/),
+      ],
     },
   },
 ];

@@ -7,6 +7,7 @@ import {
   goBack,
   openTab,
   pressButton,
+  pressCheckbox,
   pressRadio,
   typeText,
 } from './steps';
@@ -25,6 +26,9 @@ export const PRACTICE_JOURNEYS: Journey[] = [
     scenes: {
       'practice-typical': [openTab('Practice')],
       'practice-quiz-setup': [pressButton('Quantitative chemistry')],
+      'practice-subtopics-empty': [pressRadio('Choose subtopics')],
+      'practice-subtopics-short': [pressRadio(/^20 questions/), pressCheckbox('Moles of gas')],
+      'practice-quiz-setup-practicals': [goBack(), pressButton('Chemical changes')],
       'practice-checklist': [
         goBack(),
         openTab('Study'),
