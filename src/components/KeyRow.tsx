@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { MIN_TOUCH_SIZE, RADII } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { Row } from './Row';
@@ -12,6 +13,8 @@ type Props<Value> = { keys: readonly KeyDefinition<Value>[]; onKeyPress(value: V
 /** Keys for characters that a phone's keypad lacks or hides. */
 export function KeyRow<Value extends string>({ keys, onKeyPress }: Props<Value>): ReactElement {
   const { colours } = useTheme();
+  // Its identity is stable, so that typing does not render the keys again.
+  const pressKey = useLatestCallback(onKeyPress);
   return (
     <Row gap="xs" wraps>
       {keys.map(({ value, symbol, label }) => (
@@ -19,7 +22,7 @@ export function KeyRow<Value extends string>({ keys, onKeyPress }: Props<Value>)
           key={value}
           role="button"
           aria-label={label}
-          onPress={() => onKeyPress(value)}
+          onPress={() => pressKey(value)}
           style={({ pressed }) => [
             styles.key,
             { backgroundColor: pressed ? colours.border : colours.surfaceMuted },

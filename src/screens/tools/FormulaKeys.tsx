@@ -51,14 +51,15 @@ type Props = {
 export function FormulaKeys({
   text,
   isSingleFormula,
-  cursorIndex = text.length,
+  cursorIndex,
   onTextChange,
 }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
   const keyWidth = Math.max(MIN_TOUCH_SIZE, MAX_SYMBOL_WIDTH * fontScale);
 
   function insertCharacters(characters: string): void {
-    onTextChange(text.slice(0, cursorIndex) + characters + text.slice(cursorIndex));
+    const index = cursorIndex ?? text.length;
+    onTextChange(text.slice(0, index) + characters + text.slice(index));
   }
 
   return (
