@@ -1,5 +1,6 @@
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
 import type { ActiveAttempt, FinishedAttempt } from '../types/attempts';
+import type { LocalDate } from '../types/dates';
 import type { QuestionSummary } from '../types/questions';
 
 // One action for each learner event. Every slice handles it in the same dispatch, so the event is
@@ -14,6 +15,10 @@ type AttemptOutcome = {
 export const startAttempt = createAction<ActiveAttempt>('learner/startAttempt');
 export const completeAttempt = createAction<AttemptOutcome>('learner/completeAttempt');
 export const abandonAttempt = createAction<AttemptOutcome>('learner/abandonAttempt');
+/** Pays for a challenge whose completion was stored while the progress slice was unreadable. */
+export const creditChallenge = createAction<{ date: LocalDate; xpEarned: number }>(
+  'learner/creditChallenge',
+);
 export const resetLearnerData = createAction('learner/resetLearnerData');
 
 export const isAttemptFinished = isAnyOf(completeAttempt, abandonAttempt);

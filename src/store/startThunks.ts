@@ -1,7 +1,8 @@
 import { drawChallenge } from '../helpers/challenge/drawChallenge';
 import { isInCourse } from '../helpers/course/isInCourse';
 import { getLocalDate } from '../helpers/dates/localDates';
-import { getAttemptSlot } from '../helpers/quiz/attemptState';
+import { calculateChallengeXp, listCorrectQuestionIds } from '../helpers/progress/xp';
+import { getAttemptSlot, isFullyAnswered } from '../helpers/quiz/attemptState';
 import { drawQuiz } from '../helpers/quiz/drawQuiz';
 import { filterQuestions, type QuestionFilter } from '../helpers/quiz/filterQuestions';
 import { createQuestionId } from '../helpers/quiz/questionIds';
@@ -9,7 +10,7 @@ import { createSeededRandom } from '../helpers/random/seededRandom';
 import type { AttemptSource, FinishedAttempt, MarkedAnswer } from '../types/attempts';
 import type { Content } from '../types/content';
 import type { CourseLevel } from '../types/course';
-import { startAttempt } from './events';
+import { creditChallenge, startAttempt } from './events';
 import { finishAttempt, settleActiveAttempts } from './finishThunks';
 import {
   selectActiveChallenge,
@@ -112,12 +113,18 @@ export function openChallenge(): AppThunk<boolean> {
     if (selectChallengeStatus(state, date) === 'done') {
       return false;
     }
+    const drawnChallenge = state.challenges.byDate[date];
+    // Playing it again would count its answers twice in mastery and history.
+    if (drawnChallenge && isFullyAnswered(drawnChallenge)) {
+      const xpEarned = calculateChallengeXp(listCorrectQuestionIds(drawnChallenge.answers).length);
+      dispatch(creditChallenge({ date, xpEarned }));
+      return false;
+    }
     if (!selectActiveChallenge(state, date)) {
       const { courseLevel, taughtTopicIds } = state.settings;
       const candidates = filterQuestions(content.listQuestionSummaries(), courseLevel, {}).filter(
         summary => taughtTopicIds.includes(summary.topicId),
       );
-      const drawnChallenge = state.challenges.byDate[date];
       // A drawn challenge is empty once a content update has removed all of its questions.
       const questionIds = drawnChallenge?.questionIds.length
         ? drawnChallenge.questionIds

@@ -95,3 +95,31 @@ it('keeps the result of a challenge that was completed while its paused copy was
   expect(selectHistory(state).map(attempt => attempt.status)).toEqual(['completed']);
   expect(state.activeAttempts.challenge).toBeNull();
 });
+
+describe('a challenge that was completed while the progress slice was unreadable', () => {
+  async function reopenChallenge() {
+    const device = createDevice();
+    device.faults.shouldFailRead = key => key.startsWith('progress');
+    const firstStore = await device.launchStore();
+    firstStore.dispatch(openChallenge());
+    firstStore.dispatch(playAttempt('challenge', Array(5).fill(true)));
+    await waitForStorage(firstStore);
+    device.faults.shouldFailRead = undefined;
+    const store = await device.launchStore();
+    const isPlayable = store.dispatch(openChallenge());
+    return { isPlayable, state: store.getState() };
+  }
+
+  it('cannot be played again', async () => {
+    const { isPlayable, state } = await reopenChallenge();
+
+    expect(isPlayable).toBe(false);
+    expect(selectHistory(state)).toHaveLength(1);
+  });
+
+  it('earns its XP and its streak day when it is reopened', async () => {
+    const { state } = await reopenChallenge();
+
+    expect(state.progress).toMatchObject({ totalXp: 95, currentStreak: 1 });
+  });
+});

@@ -9,7 +9,10 @@ export function getAttemptSlot(source: AttemptSource): AttemptSlot {
   return source.kind === 'challenge' ? 'challenge' : 'quiz';
 }
 
-export function isFullyAnswered({ questionIds, answers }: ActiveAttempt): boolean {
+export function isFullyAnswered({
+  questionIds,
+  answers,
+}: Pick<ActiveAttempt, 'questionIds' | 'answers'>): boolean {
   return answers.length > 0 && answers.length >= questionIds.length;
 }
 
