@@ -42,6 +42,7 @@ export async function createLearnerStore({
   content,
 }: StoreDependencies): Promise<AppStore> {
   const sliceStorage = createSliceStorage(services);
+  const { readHistoryPage } = sliceStorage;
 
   async function loadSlice(name: SliceName): Promise<SliceState | undefined> {
     const { outcome, state } = await sliceStorage.readSlice(name);
@@ -80,7 +81,7 @@ export async function createLearnerStore({
     reducer: createRootReducer({ sliceStorage, loadSlice }),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: { extraArgument: { services, content, retryStorage } },
+        thunk: { extraArgument: { services, content, retryStorage, readHistoryPage } },
         // Both checks walk the whole history on every action.
         immutableCheck: false,
         serializableCheck: false,

@@ -6,10 +6,14 @@ export const HISTORY_PAGE_SIZE = 100;
 
 const initialState: LearnerData['history'] = {};
 
+/** Holds the newest page from launch, and older ones once `loadOlderHistory` has read them. */
 export const historySlice = createSlice({
   name: 'history',
   initialState,
   reducers: {
+    addStoredPages(history, { payload: pages }: PayloadAction<LearnerData['history']>) {
+      Object.assign(history, pages);
+    },
     deleteAttempt(history, { payload: attemptId }: PayloadAction<string>) {
       // Searches the plain state, because reading a draft would proxy every attempt.
       for (const [pageIndex, page] of Object.entries(original(history) ?? {})) {
@@ -21,14 +25,14 @@ export const historySlice = createSlice({
   },
   extraReducers: builder =>
     builder.addMatcher(isAttemptFinished, (history, { payload: { attempt } }) => {
-      const pageCount = Object.keys(history).length;
-      const lastPage = history[pageCount - 1];
+      const lastIndex = Math.max(-1, ...Object.keys(history).map(Number));
+      const lastPage = history[lastIndex];
       if (lastPage && lastPage.length < HISTORY_PAGE_SIZE) {
         lastPage.push(attempt);
       } else {
-        history[pageCount] = [attempt];
+        history[lastIndex + 1] = [attempt];
       }
     }),
 });
 
-export const { deleteAttempt } = historySlice.actions;
+export const { addStoredPages, deleteAttempt } = historySlice.actions;

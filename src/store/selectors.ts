@@ -43,7 +43,13 @@ function listHistoryPages(history: RootState['history']): FinishedAttempt[][] {
   return Object.values(history).filter(Array.isArray);
 }
 
-/** Newest first. */
+/** The index of the newest page of history that is stored but not loaded, or −1. */
+export function selectOlderPageIndex({ history }: RootState): number {
+  // Integer keys come first and in order, ahead of the `_persist` marker.
+  return (Number(Object.keys(history)[0]) || 0) - 1;
+}
+
+/** The loaded attempts, newest first. */
 export const selectHistory = createSelector(
   (state: RootState) => state.history,
   history => listHistoryPages(history).flat().reverse(),

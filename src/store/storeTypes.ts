@@ -2,6 +2,7 @@ import type { Reducer, Store, ThunkAction, ThunkDispatch, UnknownAction } from '
 import type { Content } from '../types/content';
 import type { LearnerData } from '../types/learnerData';
 import type { Services } from '../types/services';
+import type { SliceStorage } from './persistence/createSliceStorage';
 import type { StorageStatus } from './storageStatusSlice';
 
 export type StoreDependencies = {
@@ -9,7 +10,8 @@ export type StoreDependencies = {
   content: Content;
 };
 
-type ThunkExtra = StoreDependencies & { retryStorage(): Promise<void> };
+type ThunkExtra = StoreDependencies &
+  Pick<SliceStorage, 'readHistoryPage'> & { retryStorage(): Promise<void> };
 
 export type RootState = LearnerData & { storageStatus: StorageStatus };
 export type RootReducer = Reducer<RootState, UnknownAction, Partial<RootState>>;

@@ -5,16 +5,15 @@ import { Button } from '../../components/Button';
 import { CardList } from '../../components/CardList';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { EmptyState } from '../../components/EmptyState';
+import { FieldMessage } from '../../components/FieldMessage';
 import { ResetProgressButton } from '../../components/ResetProgressButton';
 import { Stack } from '../../components/Stack';
 import { useFirstScreenful } from '../../components/useFirstScreenful';
 import { useLayout } from '../../components/useLayout';
-import { formatCount } from '../../helpers/text/formatCount';
 import { useContent } from '../../providers/ContentProvider';
 import { useAppSelector } from '../../providers/StoreProvider';
 import { useAppNavigation } from '../../providers/useAppNavigation';
 import { useProgressReset } from '../../providers/useProgressReset';
-import { selectHistory } from '../../store/selectors';
 import { SPACING } from '../../theme/metrics';
 import type { FinishedAttempt } from '../../types/attempts';
 import type { Topic } from '../../types/course';
@@ -22,6 +21,7 @@ import type { CoachSession } from '../../types/learnerData';
 import { AttemptRow } from './AttemptRow';
 import { MasteryRow } from './MasteryRow';
 import { ProgressOverview } from './ProgressOverview';
+import { useHistory } from './useHistory';
 import { WorkingRow } from './WorkingRow';
 
 const LIST_CHOICES = [
@@ -32,6 +32,7 @@ const LIST_CHOICES = [
 
 /** A list starts this short, so that years of history do not precede the reset button. */
 const COLLAPSED_ROW_COUNT = 10;
+const SHOW_MORE_ROW_COUNT = 100;
 /** The rows that a tall phone shows below the overview without scrolling. */
 const VISIBLE_ROW_COUNT = 2;
 
@@ -54,18 +55,23 @@ export function ProgressList(): ReactElement {
   const resetProgress = useProgressReset();
   const { isNarrow, isWide } = useLayout();
   const { topics } = useContent();
-  const history = useAppSelector(selectHistory);
+  const [shownCount, setShownCount] = useState(COLLAPSED_ROW_COUNT);
+  const { attempts: history, hasOlder, faultMessage } = useHistory(shownCount);
   const workings = useAppSelector(state => state.coachSessions.items);
   const [chosenListName, setChosenListName] = useState<ListName>('topics');
-  const [expandedListName, setExpandedListName] = useState<ListName>();
   const choices = LIST_CHOICES.filter(({ value }) => !isWide || value !== 'topics');
   const listName = isWide && chosenListName === 'topics' ? 'history' : chosenListName;
   const entries: Entry[] = { history, workings, topics }[listName];
-  const isCollapsed = listName !== expandedListName && entries.length > COLLAPSED_ROW_COUNT;
+  const hasMore = entries.length > shownCount || (listName === 'history' && hasOlder);
   const shownEntries = useFirstScreenful(
-    isCollapsed ? entries.slice(0, COLLAPSED_ROW_COUNT) : entries,
+    entries.slice(0, shownCount),
     isWide ? COLLAPSED_ROW_COUNT : VISIBLE_ROW_COUNT,
   );
+
+  function chooseList(name: ListName): void {
+    setChosenListName(name);
+    setShownCount(COLLAPSED_ROW_COUNT);
+  }
 
   return (
     <CardList<Entry>
@@ -83,7 +89,7 @@ export function ProgressList(): ReactElement {
               label: isNarrow ? shortLabel : label,
             }))}
             value={listName}
-            onChange={setChosenListName}
+            onChange={chooseList}
           />
         </Stack>
       }
@@ -109,11 +115,14 @@ export function ProgressList(): ReactElement {
       footer={
         <BelowFold>
           <Stack gap="xxl" style={styles.footer}>
-            {isCollapsed && (
+            {listName === 'history' && faultMessage && (
+              <FieldMessage tone="warning" message={faultMessage} />
+            )}
+            {hasMore && (
               <Button
-                label={`Show all ${formatCount(entries.length)}`}
+                label="Show more"
                 variant="secondary"
-                onPress={() => setExpandedListName(listName)}
+                onPress={() => setShownCount(shownCount + SHOW_MORE_ROW_COUNT)}
               />
             )}
             <ResetProgressButton onReset={resetProgress} />

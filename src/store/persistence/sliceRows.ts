@@ -19,6 +19,7 @@ const headerSchema = v.object({
 
 export type SliceState = Record<string, unknown>;
 export type RowCounts = Record<string, number>;
+export type Rows = Map<string, string>;
 
 export function listFieldKeys(name: SliceName, field: string, rowCount: number): string[] {
   return Array.from({ length: rowCount }, (_, index) => `${name}/${field}/${index}`);
@@ -41,20 +42,33 @@ export function encodeField(value: unknown): string[] {
   return rows;
 }
 
-/** Throws when the rows are damaged, have the wrong shape or come from a newer format version. */
-export function decodeSlice(
-  name: SliceName,
-  rows: Map<string, string>,
-): { state: SliceState; rowCounts: RowCounts } {
-  const { rowCounts } = v.parse(headerSchema, JSON.parse(rows.get(name) ?? ''));
+/** Throws when `header` is damaged or comes from a newer format version. */
+export function decodeHeader(header: string): RowCounts {
+  return v.parse(headerSchema, JSON.parse(header)).rowCounts;
+}
+
+/** Decodes the fields that `rowCounts` names. Throws when they are damaged or have the wrong shape. */
+export function decodeFields(name: SliceName, rowCounts: RowCounts, rows: Rows): SliceState {
   const fields = Object.entries(rowCounts).map(([field, rowCount]) => {
     const json = listFieldKeys(name, field, rowCount)
       .map(key => rows.get(key))
       .join('');
-    // Immer stops at a frozen value, which spares the first update a walk over years of history.
+    // Immer stops at a frozen value, which spares the first update a walk over all of it.
     return [field, Object.freeze(JSON.parse(json))];
   });
   const state: SliceState = Object.fromEntries(fields);
   v.assert(LEARNER_DATA_SCHEMAS[name], state);
-  return { state, rowCounts };
+  return state;
+}
+
+/** The row counts of the history's pages, or undefined unless `header` lists pages 0 to n in full. */
+export function decodeHistoryHeader(header: string | null): RowCounts | undefined {
+  try {
+    const rowCounts = decodeHeader(header ?? '');
+    const fields = Object.keys(rowCounts);
+    const isComplete = fields.every((field, index) => field === String(index));
+    return fields.length > 0 && isComplete ? rowCounts : undefined;
+  } catch {
+    return undefined;
+  }
 }

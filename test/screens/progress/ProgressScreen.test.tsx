@@ -103,8 +103,27 @@ it('reopens a saved working in its coach', async () => {
 it('mounts only a few rows of a long history', async () => {
   await renderHistory({ learner: 'attempts3000' });
 
-  await pressControl('Show all 3,000');
+  await pressControl('Show more');
 
-  expect(screen.queryByText(/^Show all/)).not.toBeOnTheScreen();
   expect(screen.getAllByLabelText(/^Delete /).length).toBeLessThan(30);
+});
+
+it('reads an older page of the history for Show more', async () => {
+  const { memory } = await renderProgress({ learner: 'attempts3000' });
+  await pressControl('Quiz history', 'radio');
+  const getItem = jest.spyOn(memory, 'getItem');
+
+  await pressControl('Show more');
+
+  expect(getItem.mock.calls).toEqual([['history/28/0']]);
+});
+
+it('says when older quizzes cannot be read', async () => {
+  const { faults } = await renderProgress({ learner: 'attempts3000' });
+  await pressControl('Quiz history', 'radio');
+  faults.shouldFailRead = () => true;
+
+  await pressControl('Show more');
+
+  expect(screen.getByText(/couldn’t open your older quizzes/)).toBeOnTheScreen();
 });
