@@ -63,3 +63,21 @@ test('a learner drags an item of an ordering question to the end', async ({ page
 
   await expect(tiles.last()).toHaveAccessibleName(`${await tiles.count()}: ${firstItem}`);
 });
+
+test('the chosen option stays in view above the feedback', async ({ page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await openPreview(page);
+  await pressControl(page, 'Practice', 'tab');
+  await pressControl(page, 'Energy changes');
+  await pressControl(page, 'Start quiz');
+  while ((await getShownQuestion(page)).type !== 'mcq') {
+    await playQuestions(page, [true]);
+  }
+  const firstOption = page.getByRole('radio').first();
+  await firstOption.click();
+
+  await pressControl(page, /^Check$/);
+
+  await expect(page.getByRole('button', { name: 'Next' })).toBeVisible();
+  await expect(firstOption).toBeInViewport({ ratio: 0.9 });
+});

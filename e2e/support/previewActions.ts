@@ -59,6 +59,7 @@ export async function chooseUnit(page: Page, pickerName: RegExp, unit: string): 
 export async function getShownQuestion(page: Page): Promise<Question> {
   const testId = await page
     .getByTestId(/^question-/)
+    .filter({ visible: true })
     .last()
     .getAttribute('data-testid');
   const question = content.getQuestion(testId?.replace('question-', '') ?? '');

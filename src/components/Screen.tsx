@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import {
   KeyboardAvoidingView,
   StyleSheet,
@@ -12,7 +12,9 @@ import { useTheme } from '../theme/theme';
 import { ActiveNumberFieldContext, type ActiveNumberField } from './ActiveNumberFieldContext';
 import { FieldFocusContext } from './FieldFocusContext';
 import { HintedScrollView } from './HintedScrollView';
+import { Prerendered } from './Prerendered';
 import { RevealViewContext } from './ScrollIntoView';
+import { useKeyChangeEffect } from './useKeyChangeEffect';
 import { useLayout } from './useLayout';
 import { useRevealFocusedField } from './useRevealFocusedField';
 
@@ -26,8 +28,9 @@ type Props = {
   footer?: ReactNode;
   /** Extra keys for the focused field, pinned above `footer`. */
   keys?: ReactNode;
-  /** Pinned below the content from edge to edge. It pads itself for the bottom inset. */
+  /** Pinned below the content from edge to edge once `isPanelShown`. It pads itself for the bottom inset. */
   panel?: ReactNode;
+  isPanelShown?: boolean;
   /** The child is a virtualised list, which scrolls itself and takes `useLayout().columnStyle`. */
   hasList?: boolean;
   hasTwoPanes?: boolean;
@@ -45,6 +48,7 @@ export function Screen({
   footer,
   keys,
   panel,
+  isPanelShown = false,
   hasList,
   hasTwoPanes,
   isTab,
@@ -64,13 +68,7 @@ export function Screen({
   );
   const { height } = useWindowDimensions();
   const isCramped = isTyping && Boolean(footer) && height < MIN_ROOMY_HEIGHT;
-  const shownScrollKey = useRef(scrollKey);
-  useEffect(() => {
-    if (scrollKey !== shownScrollKey.current) {
-      shownScrollKey.current = scrollKey;
-      activeScrollRef.current?.scrollTo({ y: 0, animated: false });
-    }
-  }, [activeScrollRef, scrollKey]);
+  useKeyChangeEffect(scrollKey, () => activeScrollRef.current?.scrollTo({ y: 0, animated: false }));
 
   return (
     <KeyboardAvoidingView
@@ -114,7 +112,12 @@ export function Screen({
           )}
         </ActiveNumberFieldContext>
       </View>
-      {panel || (!isTab && <View style={{ height: insets.bottom }} />)}
+      {panel && (
+        <Prerendered isShown={isPanelShown} style={styles.panel}>
+          {panel}
+        </Prerendered>
+      )}
+      {!isPanelShown && !isTab && <View style={{ height: insets.bottom }} />}
     </KeyboardAvoidingView>
   );
 }
@@ -125,6 +128,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.xxl },
   topMargin: { paddingTop: SPACING.lg },
   keys: { paddingTop: SPACING.sm },
+  panel: { maxHeight: '64%' },
   hidden: { display: 'none' },
   footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
 });

@@ -10,7 +10,6 @@ import { RichText } from '../../components/RichText';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useAnnouncement } from '../../components/useAnnouncement';
 import { WorkingSteps } from '../../components/WorkingSteps';
 import { describeMistake } from '../../helpers/marking/describeMistake';
 import { formatCorrectAnswer } from '../../helpers/marking/formatCorrectAnswer';
@@ -87,9 +86,8 @@ export function Feedback({ question, answer }: Props): ReactElement {
     ...parseWorking(question.explanation),
     answer: question.type === 'numeric' ? formatCorrectAnswer(question) : undefined,
   };
-  const verdictRef = useScreenReaderFocus(question.id);
   // The screen reader speaks the verdict as it takes the focus, so only the mistake is announced.
-  useAnnouncement(mistakeText && getPlainText(mistakeText));
+  const verdictRef = useScreenReaderFocus(question.id, mistakeText && getPlainText(mistakeText));
   return (
     <Stack gap="md">
       <Row>

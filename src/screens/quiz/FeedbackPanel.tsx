@@ -43,11 +43,12 @@ export function FeedbackPanel({ isCorrect, footer, children }: Props): ReactElem
 
 const styles = StyleSheet.create({
   panel: {
-    maxHeight: '64%',
+    flexShrink: 1,
+    paddingTop: SPACING.md,
     borderTopLeftRadius: RADII.hero,
     borderTopRightRadius: RADII.hero,
     overflow: 'hidden',
   },
-  content: { paddingTop: SPACING.xl, paddingBottom: SPACING.xs },
+  content: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   footer: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
 });

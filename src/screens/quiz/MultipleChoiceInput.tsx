@@ -1,4 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ScrollIntoView } from '../../components/ScrollIntoView';
 import { Stack } from '../../components/Stack';
 import { shuffleChoices } from '../../helpers/quiz/shuffleChoices';
 import type { MultipleChoiceQuestion } from '../../types/questions';
@@ -12,6 +14,7 @@ export function MultipleChoiceInput({
   shuffleSeed,
   draft,
   answer,
+  isAbovePanel,
   onDraftChange,
 }: AnswerInputProps<MultipleChoiceQuestion>): ReactElement {
   const options = useMemo(() => shuffleChoices(question, shuffleSeed), [question, shuffleSeed]);
@@ -38,6 +41,10 @@ export function MultipleChoiceInput({
           text={option}
           marker={OPTION_LETTERS.charAt(index)}
           state={getChoiceState(option)}
+          trailing={
+            isAbovePanel &&
+            option === chosenOption && <ScrollIntoView style={StyleSheet.absoluteFill} />
+          }
           onPress={() => onDraftChange(option)}
         />
       ))}

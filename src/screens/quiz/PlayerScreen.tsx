@@ -1,11 +1,10 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { getShuffleSeed, isFullyAnswered } from '../../helpers/quiz/attemptState';
-import { useContent } from '../../providers/ContentProvider';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../providers/StoreProvider';
 import { advanceQuestion, changeDraft, submitAnswer } from '../../store/activeAttemptsSlice';
 import { finishAttempt } from '../../store/finishThunks';
@@ -13,10 +12,10 @@ import type { ScreenProps } from '../../types/routes';
 import { LeaveSheet } from './LeaveSheet';
 import { PlayerHeader } from './PlayerHeader';
 import { QuestionPage } from './QuestionPage';
+import { useAttemptQuestions } from './useAttemptQuestions';
 
 export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>): ReactElement {
   const { slot } = route.params;
-  const { getQuestion } = useContent();
   const store = useAppStore();
   const dispatch = useAppDispatch();
   const activeAttempt = useAppSelector(state => state.activeAttempts[slot]);
@@ -26,11 +25,7 @@ export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>): Reac
   if (activeAttempt && activeAttempt !== attempt) {
     setAttempt(activeAttempt);
   }
-  const questionId = attempt?.questionIds[attempt.questionIndex];
-  const question = useMemo(
-    () => (questionId ? getQuestion(questionId) : undefined),
-    [getQuestion, questionId],
-  );
+  const [question, nextQuestion] = useAttemptQuestions(attempt);
   const [pendingExit, setPendingExit] = useState<NavigationAction>();
 
   function showResult(): void {
@@ -82,6 +77,7 @@ export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>): Reac
       <QuestionPage
         header={<PlayerHeader attempt={attempt} onLeave={navigation.goBack} />}
         question={question}
+        nextQuestion={nextQuestion}
         shuffleSeed={getShuffleSeed(attempt)}
         draft={draft}
         answer={answers[questionIndex]}

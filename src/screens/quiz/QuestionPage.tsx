@@ -1,28 +1,24 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, type ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
 import { DoubleTapGuard } from '../../components/DoubleTapGuard';
+import { Prerendered } from '../../components/Prerendered';
 import { Screen } from '../../components/Screen';
-import { ScrollIntoView } from '../../components/ScrollIntoView';
-import { TwoPanes } from '../../components/TwoPanes';
-import { useLayout } from '../../components/useLayout';
-import { markAnswer } from '../../helpers/marking/markAnswer';
-import { hasDraftContent, readDraft } from '../../helpers/quiz/readDraft';
+import { markDraft } from '../../helpers/quiz/markDraft';
+import { hasDraftContent } from '../../helpers/quiz/readDraft';
 import { useServices } from '../../providers/ServicesProvider';
 import { useTheme } from '../../theme/theme';
 import type { AnswerDraft, MarkedAnswer } from '../../types/attempts';
-import { AnswerInput } from './AnswerInput';
+import type { Question } from '../../types/questions';
 import type { AnswerInputProps } from './answerInputProps';
 import { Feedback } from './Feedback';
-import { FeedbackCard } from './FeedbackCard';
 import { FeedbackPanel } from './FeedbackPanel';
-import { QuestionPrompt } from './QuestionPrompt';
+import { QuestionBody } from './QuestionBody';
 
-/** The top of the feedback card, down to the end of its verdict. */
-const VERDICT_HEIGHT = 64;
-
-type Props = Omit<AnswerInputProps, 'errorMessage'> & {
+type Props = Omit<AnswerInputProps, 'errorMessage' | 'isAbovePanel'> & {
   header: ReactNode;
+  /** Prerendered, so that moving on to it is quick. */
+  nextQuestion?: Question;
   /** The buttons that follow the feedback. */
   nextActions: ReactNode;
   onSubmit(answer: MarkedAnswer): void;
@@ -31,25 +27,33 @@ type Props = Omit<AnswerInputProps, 'errorMessage'> & {
 /** One question from first sight to feedback. */
 export function QuestionPage({
   header,
+  question,
+  nextQuestion,
+  shuffleSeed,
+  draft,
+  answer,
   nextActions,
   onSubmit,
   onDraftChange,
-  ...inputProps
 }: Props): ReactElement {
-  const { question, draft, answer } = inputProps;
   const { haptics } = useServices();
   const { isMotionReduced } = useTheme();
   const { width, height } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const [errorMessage, setErrorMessage] = useState<string>();
-  const { isWide } = useLayout();
   const hasPanel = height >= width;
   const isPanelShown = hasPanel && answer !== undefined;
-  // The feedback card goes in the shorter pane, so that the marked answer stays in view.
-  const isCardInFirstPane = isWide && question.type !== 'numeric' && !question.figure;
+  // The draft is marked before it is checked, so that its feedback can be prerendered.
+  const markedDraft = useMemo(
+    () => (hasDraftContent(draft) ? markDraft(question, draft) : undefined),
+    [question, draft],
+  );
+  const panelAnswer = answer ?? (markedDraft?.ok ? markedDraft.value : undefined);
 
+  // A multiple-choice question scrolls to the chosen option instead.
+  const scrollsToEnd = (isPanelShown && question.type !== 'mcq') || errorMessage !== undefined;
   useEffect(() => {
-    if (!isPanelShown && !errorMessage) {
+    if (!scrollsToEnd) {
       return undefined;
     }
     // Waits for the feedback or the message to be laid out.
@@ -57,7 +61,7 @@ export function QuestionPage({
       scrollRef.current?.scrollToEnd({ animated: !isMotionReduced }),
     );
     return () => cancelAnimationFrame(frame);
-  }, [isPanelShown, errorMessage, isMotionReduced]);
+  }, [scrollsToEnd, isMotionReduced]);
 
   function changeDraft(newDraft: AnswerDraft): void {
     setErrorMessage(undefined);
@@ -65,26 +69,17 @@ export function QuestionPage({
   }
 
   function checkAnswer(): void {
-    if (!hasDraftContent(draft)) {
-      return;
+    if (markedDraft?.ok) {
+      Keyboard.dismiss();
+      haptics.playFeedback(markedDraft.value.correct ? 'success' : 'error');
+      onSubmit(markedDraft.value);
+    } else {
+      setErrorMessage(markedDraft?.error);
     }
-    const given = readDraft(question, draft);
-    if (!given.ok) {
-      setErrorMessage(given.error);
-      return;
-    }
-    const { isCorrect } = markAnswer(question, given.value);
-    Keyboard.dismiss();
-    haptics.playFeedback(isCorrect ? 'success' : 'error');
-    onSubmit({ questionId: question.id, given: given.value, correct: isCorrect });
   }
 
   const guardedActions = <DoubleTapGuard>{nextActions}</DoubleTapGuard>;
-  const feedbackCard = answer && !hasPanel && (
-    <ScrollIntoView maxHeight={VERDICT_HEIGHT}>
-      <FeedbackCard question={question} answer={answer} />
-    </ScrollIntoView>
-  );
+  const bodyProps = { shuffleSeed, hasFeedbackCard: !hasPanel, onDraftChange: changeDraft };
   return (
     <Screen
       hasTwoPanes
@@ -95,37 +90,39 @@ export function QuestionPage({
         answer ? (
           !hasPanel && guardedActions
         ) : (
-          <Button label="Check" isDisabled={!hasDraftContent(draft)} onPress={checkAnswer} />
+          <Button label="Check" isDisabled={!markedDraft} onPress={checkAnswer} />
         )
       }
+      isPanelShown={isPanelShown}
       panel={
-        answer &&
+        panelAnswer &&
         hasPanel && (
-          <FeedbackPanel isCorrect={answer.correct} footer={guardedActions}>
-            <Feedback question={question} answer={answer} />
+          <FeedbackPanel isCorrect={panelAnswer.correct} footer={guardedActions}>
+            <Feedback question={question} answer={panelAnswer} />
           </FeedbackPanel>
         )
       }
     >
-      <TwoPanes
-        first={
-          <>
-            <QuestionPrompt question={question} />
-            {isCardInFirstPane && feedbackCard}
-          </>
-        }
-        second={
-          <>
-            <AnswerInput
-              key={question.id}
-              {...inputProps}
-              errorMessage={errorMessage}
-              onDraftChange={changeDraft}
-            />
-            {!isCardInFirstPane && feedbackCard}
-          </>
-        }
-      />
+      <Prerendered key={question.id} isShown>
+        <QuestionBody
+          {...bodyProps}
+          question={question}
+          draft={draft}
+          answer={answer}
+          errorMessage={errorMessage}
+        />
+      </Prerendered>
+      {nextQuestion && (
+        <Prerendered key={nextQuestion.id} isShown={false}>
+          <QuestionBody
+            {...bodyProps}
+            question={nextQuestion}
+            draft={null}
+            answer={undefined}
+            errorMessage={undefined}
+          />
+        </Prerendered>
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BelowFold } from '../../components/BelowFold';
 import { ChallengeDoneCard } from '../../components/ChallengeDoneCard';
 import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { LevelCard } from '../../components/LevelCard';
@@ -54,13 +55,13 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
     <QuizSummary attempt={attempt} />
   );
   const details = (
-    <>
+    <BelowFold>
       {!isPresenting && <LevelCard totalXp={totalXp} />}
       <WrongAnswerList
         answers={answers}
         onReview={questionId => navigation.navigate('AnswerReview', { attemptId, questionId })}
       />
-    </>
+    </BelowFold>
   );
   return (
     <Screen

@@ -268,3 +268,39 @@ describe('the result', () => {
     expect(getShownQuestion().id).toBe(numeric.id);
   });
 });
+
+describe('prerendering', () => {
+  const HIDDEN = { includeHiddenElements: true };
+
+  it('prepares the feedback for a chosen option, and hides it until Check', async () => {
+    await renderPlayer(multipleChoice);
+
+    await pressControl(getSpokenName(multipleChoice.correct), 'radio');
+
+    expect(screen.getByText('Correct', HIDDEN)).not.toBeVisible();
+  });
+
+  it('announces no mistake before Check', async () => {
+    await renderPlayer(multipleChoice);
+    AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+
+    await pressControl(getSpokenName(Object.keys(multipleChoice.distractorFeedback)[0]), 'radio');
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).not.toHaveBeenCalled();
+  });
+
+  it('marks the last choice, not the first', async () => {
+    await renderPlayer(multipleChoice);
+    await pressControl(getSpokenName(multipleChoice.correct), 'radio');
+
+    await answerQuestion(false);
+
+    expect(screen.getByRole('heading', { name: 'Not quite' })).toBeOnTheScreen();
+  });
+
+  it('prepares the next question, and hides it', async () => {
+    await renderPlayer(multipleChoice, numeric);
+
+    expect(screen.getByTestId(`question-${numeric.id}`, HIDDEN)).not.toBeVisible();
+  });
+});
