@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { SPACING } from '../theme/metrics';
 import { ListSegment } from './ListSegment';
+import { useKeyChangeEffect } from './useKeyChangeEffect';
 import { useLayout } from './useLayout';
 
 type Props<Item> = {
@@ -10,6 +11,10 @@ type Props<Item> = {
   header?: ReactElement;
   footer?: ReactElement;
   empty?: ReactElement;
+  /** Matches the width of a `Screen` that has two panes. */
+  hasTwoPanes?: boolean;
+  /** Identifies the items on show. A new value scrolls back to the top. */
+  scrollKey?: string;
   getKey(item: Item, index: number): string;
   renderItem(item: Item): ReactElement;
 };
@@ -20,12 +25,19 @@ export function CardList<Item>({
   header,
   footer,
   empty,
+  hasTwoPanes,
+  scrollKey,
   getKey,
   renderItem,
 }: Props<Item>): ReactElement {
-  const { columnStyle } = useLayout();
+  const { columnStyle } = useLayout(hasTwoPanes);
+  const listRef = useRef<FlatList<Item>>(null);
+  useKeyChangeEffect(scrollKey, () =>
+    listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+  );
   return (
     <FlatList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
@@ -38,7 +50,7 @@ export function CardList<Item>({
       ListEmptyComponent={empty}
       initialNumToRender={6}
       maxToRenderPerBatch={6}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[columnStyle, styles.content]}

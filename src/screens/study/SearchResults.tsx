@@ -16,7 +16,7 @@ import { TOPIC_COLOURS } from '../../theme/colours';
 import type { GlossaryTerm } from '../../types/notes';
 import { TermSheet } from './TermSheet';
 
-/** A keystroke shows this many results at once. The rest follow in an interruptible render. */
+/** A keystroke updates this many results at once. The rest follow in an interruptible render. */
 const IMMEDIATE_RESULT_COUNT = 4;
 
 type RowProps = { item: StudyItem; excerpt: string; onTermPress(term: GlossaryTerm): void };
@@ -54,6 +54,7 @@ type Props = {
   emptyMessage?: string;
   /** Labels the button that clears a query with no results. */
   clearLabel?: string;
+  hasTwoPanes?: boolean;
   getIndex(): SearchEntry<StudyItem>[];
   onQueryChange(query: string): void;
 };
@@ -62,23 +63,32 @@ export const SearchResults = memo(function SearchResults({
   query,
   emptyMessage = 'Check the spelling, or try a shorter word or a formula such as CO2.',
   clearLabel = 'Show all topics',
+  hasTwoPanes,
   getIndex,
   onQueryChange,
 }: Props): ReactElement {
   const level = useAppSelector(selectCourseLevel);
   const [unfilteredQuery, setUnfilteredQuery] = useState<string>();
   const allMatches = useMemo(() => searchEntries(getIndex(), query), [getIndex, query]);
-  const matches =
-    query === unfilteredQuery
-      ? allMatches
-      : allMatches.filter(match => isInCourse(match.entry.item, level));
-  const isTyping = useDeferredValue(query, '') !== query;
+  const matches = useMemo(
+    () =>
+      query === unfilteredQuery
+        ? allMatches
+        : allMatches.filter(match => isInCourse(match.entry.item, level)),
+    [allMatches, level, query, unfilteredQuery],
+  );
+  const deferredMatches = useDeferredValue(matches, []);
   const [term, setTerm] = useState<GlossaryTerm>();
   useAnnouncement(formatCount(matches.length, 'result'));
   return (
     <>
       <CardList
-        items={isTyping ? matches.slice(0, IMMEDIATE_RESULT_COUNT) : matches}
+        hasTwoPanes={hasTwoPanes}
+        items={[
+          ...matches.slice(0, IMMEDIATE_RESULT_COUNT),
+          ...deferredMatches.slice(IMMEDIATE_RESULT_COUNT, matches.length),
+        ]}
+        scrollKey={query}
         // Rows hold no state, so keying by position updates them in place as the results change.
         getKey={(_match, index) => String(index)}
         renderItem={match => (

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Prerendered } from '../../components/Prerendered';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Stack } from '../../components/Stack';
@@ -17,6 +18,8 @@ export function StudyScreen(): ReactElement {
   const { listNotes, listTerms, topics } = useContent();
   const level = useAppSelector(selectCourseLevel);
   const [query, setQuery] = useState('');
+  const [hasBeenFocused, setHasBeenFocused] = useState(false);
+  const [searchCount, setSearchCount] = useState(0);
   const getIndex = useMemo(
     () =>
       computeOnce(() =>
@@ -25,6 +28,15 @@ export function StudyScreen(): ReactElement {
     [listNotes, listTerms, topics, level],
   );
   const isSearching = query.trim() !== '';
+
+  function changeQuery(newQuery: string): void {
+    setQuery(newQuery);
+    // Each search gets a new list, because iOS drops a hidden list's offset without a scroll event.
+    if (newQuery.trim() === '') {
+      setSearchCount(count => count + 1);
+    }
+  }
+
   return (
     <Screen
       isTab
@@ -35,12 +47,11 @@ export function StudyScreen(): ReactElement {
           <Text role="heading" preset="title">
             Study
           </Text>
-          {/* Building the index on focus keeps it out of the first keystroke. */}
           <SearchField
             label="Search notes"
             query={query}
-            onQueryChange={setQuery}
-            onFocus={getIndex}
+            onQueryChange={changeQuery}
+            onFocus={() => setHasBeenFocused(true)}
           />
         </Stack>
       }
@@ -48,7 +59,17 @@ export function StudyScreen(): ReactElement {
       <View style={isSearching ? styles.hidden : styles.fill}>
         <TopicBrowser />
       </View>
-      {isSearching && <SearchResults query={query} getIndex={getIndex} onQueryChange={setQuery} />}
+      {/* Prerendering on focus keeps the index and the list out of the first keystroke. */}
+      {(hasBeenFocused || isSearching) && (
+        <Prerendered key={searchCount} isShown={isSearching} style={styles.fill}>
+          <SearchResults
+            hasTwoPanes
+            query={query}
+            getIndex={getIndex}
+            onQueryChange={changeQuery}
+          />
+        </Prerendered>
+      )}
     </Screen>
   );
 }
