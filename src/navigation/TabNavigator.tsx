@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
-import { useIsFirstFrame } from '../components/useIsFirstFrame';
+import { startTransition, useEffect, useState, type ReactElement } from 'react';
 import { ChallengeScreen } from '../screens/challenge/ChallengeScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { PracticeScreen } from '../screens/practice/PracticeScreen';
@@ -13,21 +12,37 @@ import { useReminderPress } from './useReminderPress';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
+const TAB_SCREENS = [
+  { name: 'Home', component: HomeScreen },
+  { name: 'Study', component: StudyScreen },
+  { name: 'Practice', component: PracticeScreen },
+  { name: 'Challenge', component: ChallengeScreen },
+  { name: 'Tools', component: ToolsScreen },
+] as const;
+
+/**
+ * The tabs mount after Home, so switching to one has nothing to render. They mount one at a time,
+ * because the deferred part of a screen that opens meanwhile waits for the render in progress.
+ */
+function useMountedTabCount(): number {
+  const [count, setCount] = useState(1);
+  useEffect(() => {
+    if (count < TAB_SCREENS.length) {
+      startTransition(() => setCount(count + 1));
+    }
+  }, [count]);
+  return count;
+}
+
 export function TabNavigator(): ReactElement {
   useAttemptExpiry();
-  // The other tabs mount just after Home's first frame, so switching to one has nothing to render.
-  const isFirstFrame = useIsFirstFrame();
+  const mountedCount = useMountedTabCount();
   useReminderPress();
   return (
-    <Tabs.Navigator
-      tabBar={props => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, lazy: isFirstFrame }}
-    >
-      <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Study" component={StudyScreen} />
-      <Tabs.Screen name="Practice" component={PracticeScreen} />
-      <Tabs.Screen name="Challenge" component={ChallengeScreen} />
-      <Tabs.Screen name="Tools" component={ToolsScreen} />
+    <Tabs.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {TAB_SCREENS.map((screen, index) => (
+        <Tabs.Screen key={screen.name} {...screen} options={{ lazy: index >= mountedCount }} />
+      ))}
     </Tabs.Navigator>
   );
 }

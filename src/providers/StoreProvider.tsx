@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Provider, useDispatch, useSelector, useStore } from 'react-redux';
 import { createLearnerStore } from '../store/createLearnerStore';
 import { settleActiveAttempts } from '../store/finishThunks';
@@ -9,6 +9,11 @@ import { useServices } from './ServicesProvider';
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
 export const useAppStore = useStore.withTypes<AppStore>();
+
+/** For a tab, which stays mounted behind the quiz: it updates after the screen in front has rendered. */
+export function useDeferredSelector<Value>(selectValue: (state: RootState) => Value): Value {
+  return useDeferredValue(useAppSelector(selectValue));
+}
 
 type Props = {
   /** Shown while the learner's data loads. */

@@ -2,7 +2,7 @@ import { selectReviewQuestions } from '../store/selectors';
 import { startReview } from '../store/startThunks';
 import { useContent } from './ContentProvider';
 import { useCurrentDate } from './CurrentDateProvider';
-import { useAppDispatch, useAppSelector } from './StoreProvider';
+import { useAppDispatch, useDeferredSelector } from './StoreProvider';
 import { useAppNavigation } from './useAppNavigation';
 
 type PendingQuiz = {
@@ -20,8 +20,8 @@ export function usePendingQuiz(): PendingQuiz {
   const today = useCurrentDate();
   const openPlayer = (): void => navigation.navigate('Player', { slot: 'quiz' });
   return {
-    hasUnfinishedQuiz: useAppSelector(state => state.activeAttempts.quiz !== null),
-    reviewCount: useAppSelector(state => selectReviewQuestions(state, content, today).length),
+    hasUnfinishedQuiz: useDeferredSelector(state => state.activeAttempts.quiz !== null),
+    reviewCount: useDeferredSelector(state => selectReviewQuestions(state, content, today).length),
     onResume: openPlayer,
     onReview() {
       dispatch(startReview());

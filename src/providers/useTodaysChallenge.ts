@@ -2,7 +2,7 @@ import { selectChallengeAnswerCount, selectChallengeStatus } from '../store/sele
 import { openChallenge } from '../store/startThunks';
 import type { ChallengeStatus } from '../types/attempts';
 import { useCurrentDate } from './CurrentDateProvider';
-import { useAppDispatch, useAppSelector } from './StoreProvider';
+import { useAppDispatch, useAppSelector, useDeferredSelector } from './StoreProvider';
 import { useAppNavigation } from './useAppNavigation';
 
 type TodaysChallenge = {
@@ -18,7 +18,7 @@ export function useTodaysChallenge(): TodaysChallenge {
   const today = useCurrentDate();
   return {
     status: useAppSelector(state => selectChallengeStatus(state, today)),
-    answerCount: useAppSelector(state => selectChallengeAnswerCount(state, today)),
+    answerCount: useDeferredSelector(state => selectChallengeAnswerCount(state, today)),
     goToChallenge() {
       if (dispatch(openChallenge())) {
         navigation.navigate('Player', { slot: 'challenge' });

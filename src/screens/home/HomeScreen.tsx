@@ -3,7 +3,6 @@ import { BelowFold } from '../../components/BelowFold';
 import { ChallengeCard } from '../../components/ChallengeCard';
 import { Screen } from '../../components/Screen';
 import { TwoPanes } from '../../components/TwoPanes';
-import { useLayout } from '../../components/useLayout';
 import { useTodaysChallenge } from '../../providers/useTodaysChallenge';
 import { useTheme } from '../../theme/theme';
 import { CoachTiles } from './CoachTiles';
@@ -24,7 +23,6 @@ function TodaysChallenge(): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const { isPresenting } = useTheme();
-  const { isWide } = useLayout();
   return (
     <Screen isTab hasTwoPanes>
       <Greeting />
@@ -41,13 +39,9 @@ export function HomeScreen(): ReactElement {
           </>
         }
         second={
-          isWide ? (
+          <BelowFold>
             <TopicShortcuts />
-          ) : (
-            <BelowFold>
-              <TopicShortcuts />
-            </BelowFold>
-          )
+          </BelowFold>
         }
       />
     </Screen>

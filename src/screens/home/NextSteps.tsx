@@ -7,7 +7,7 @@ import { listChecklistItems } from '../../helpers/checklist/checklistItems';
 import { findNextStep } from '../../helpers/checklist/findNextStep';
 import { joinDetails } from '../../helpers/text/joinDetails';
 import { useContent } from '../../providers/ContentProvider';
-import { useAppSelector } from '../../providers/StoreProvider';
+import { useAppSelector, useDeferredSelector } from '../../providers/StoreProvider';
 import { useAppNavigation } from '../../providers/useAppNavigation';
 import { usePendingQuiz } from '../../providers/usePendingQuiz';
 import { selectCourseLevel } from '../../store/selectors';
@@ -28,7 +28,7 @@ export function NextSteps(): ReactElement {
   const { topics } = useContent();
   const level = useAppSelector(selectCourseLevel);
   const taughtTopicIds = useAppSelector(state => state.settings.taughtTopicIds);
-  const recentResults = useAppSelector(state => state.mastery.recentResults);
+  const recentResults = useDeferredSelector(state => state.mastery.recentResults);
   const nextStep = useMemo(
     () =>
       findNextStep(

@@ -5,7 +5,7 @@ import { useLayout } from '../../components/useLayout';
 import { getLevelProgress } from '../../helpers/progress/xp';
 import { formatCount } from '../../helpers/text/formatCount';
 import { useCurrentDate } from '../../providers/CurrentDateProvider';
-import { useAppSelector } from '../../providers/StoreProvider';
+import { useDeferredSelector } from '../../providers/StoreProvider';
 import { useAppNavigation } from '../../providers/useAppNavigation';
 import { selectStreak } from '../../store/selectors';
 import { useHasRoomForIcons } from './useHasRoomForIcons';
@@ -15,8 +15,8 @@ export function RewardChips(): ReactElement {
   const { isNarrow, isWide } = useLayout();
   const hasRoomForIcons = useHasRoomForIcons();
   const today = useCurrentDate();
-  const streak = useAppSelector(state => selectStreak(state, today));
-  const totalXp = useAppSelector(state => state.progress.totalXp);
+  const streak = useDeferredSelector(state => selectStreak(state, today));
+  const totalXp = useDeferredSelector(state => state.progress.totalXp);
   const openProgress = (): void => navigation.navigate('Progress');
   return (
     <ChipRow>

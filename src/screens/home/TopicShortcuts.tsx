@@ -4,13 +4,13 @@ import { Section } from '../../components/Section';
 import { TopicRow } from '../../components/TopicRow';
 import { describeMastery } from '../../helpers/progress/mastery';
 import { useContent } from '../../providers/ContentProvider';
-import { useAppSelector } from '../../providers/StoreProvider';
+import { useDeferredSelector } from '../../providers/StoreProvider';
 import { useTopicOpener } from '../../providers/useTopicOpener';
 
 export function TopicShortcuts(): ReactElement {
   const openTopic = useTopicOpener('Topic');
   const { topics } = useContent();
-  const masteryByTopic = useAppSelector(state => state.mastery.topics);
+  const masteryByTopic = useDeferredSelector(state => state.mastery.topics);
   return (
     <Section title="Topics">
       <ListCard>

@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { TopicRow } from '../../components/TopicRow';
 import { TopicsByPaper } from '../../components/TopicsByPaper';
 import { useContent } from '../../providers/ContentProvider';
-import { useAppSelector } from '../../providers/StoreProvider';
+import { useDeferredSelector } from '../../providers/StoreProvider';
 import { useTopicOpener } from '../../providers/useTopicOpener';
 import { usePendingQuiz } from '../../providers/usePendingQuiz';
 import { PracticeShortcuts } from './PracticeShortcuts';
@@ -17,7 +17,7 @@ function PendingQuiz(): ReactElement {
 export function PracticeScreen(): ReactElement {
   const openQuizSetup = useTopicOpener('QuizSetup');
   const { topics } = useContent();
-  const masteryByTopic = useAppSelector(state => state.mastery.topics);
+  const masteryByTopic = useDeferredSelector(state => state.mastery.topics);
   return (
     <Screen isTab hasTwoPanes>
       <Text role="heading" preset="title">

@@ -9,7 +9,7 @@ import { describeMastery } from '../../helpers/progress/mastery';
 import { formatCount } from '../../helpers/text/formatCount';
 import { joinDetails } from '../../helpers/text/joinDetails';
 import { useContent } from '../../providers/ContentProvider';
-import { useAppSelector } from '../../providers/StoreProvider';
+import { useDeferredSelector } from '../../providers/StoreProvider';
 import { useAppNavigation } from '../../providers/useAppNavigation';
 import { useTopicOpener } from '../../providers/useTopicOpener';
 import { useCourseNotes } from '../../providers/useCourseNotes';
@@ -20,7 +20,7 @@ export const TopicBrowser = memo(function TopicBrowser(): ReactElement {
   const openTopic = useTopicOpener('Topic');
   const { topics } = useContent();
   const { columnStyle, isWide, isNarrow } = useLayout(true);
-  const masteryByTopic = useAppSelector(state => state.mastery.topics);
+  const masteryByTopic = useDeferredSelector(state => state.mastery.topics);
   const notes = useCourseNotes('note');
   return (
     <ScrollView

@@ -34,7 +34,7 @@ export const ParticleBox = memo(function ParticleBox({
         onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
         style={styles.box}
       >
-        <SolidPieces surfaceAreaIndex={conditions.surfaceArea} />
+        {width !== undefined && <SolidPieces surfaceAreaIndex={conditions.surfaceArea} />}
         {width !== undefined &&
           paths.map((path, index) => (
             <Particle
