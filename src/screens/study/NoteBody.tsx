@@ -1,28 +1,27 @@
 import { useState, type ReactElement } from 'react';
 import { TwoPanes } from '../../components/TwoPanes';
-import { useLayout } from '../../components/useLayout';
-import { listFencedBlocks, removeFencedBlocks } from '../../helpers/notes/fencedBlocks';
+import { removeFencedBlocks } from '../../helpers/notes/fencedBlocks';
 import { useContent } from '../../providers/ContentProvider';
 import { NoteFigure } from './NoteFigure';
 import { NoteMarkdown } from './NoteMarkdown';
 import { TermSheet } from './TermSheet';
+import { useSideFigureIds } from './useSideFigureIds';
 
 /** A Markdown body whose key terms open in place. On a wide screen its figures move to a second pane. */
 export function NoteBody({ body }: { body: string }): ReactElement {
   const { getTerm } = useContent();
-  const { isWide } = useLayout();
   const [termId, setTermId] = useState<string>();
   const term = termId === undefined ? undefined : getTerm(termId);
-  const sideFigures = isWide ? listFencedBlocks(body).filter(block => block.name === 'figure') : [];
+  const sideFigureIds = useSideFigureIds(body);
   return (
     <>
-      {sideFigures.length > 0 ? (
+      {sideFigureIds.length > 0 ? (
         <TwoPanes
           first={
             <NoteMarkdown body={removeFencedBlocks(body, ['figure'])} onTermPress={setTermId} />
           }
-          second={sideFigures.map(({ text }) => (
-            <NoteFigure key={text} figureId={text} />
+          second={sideFigureIds.map(id => (
+            <NoteFigure key={id} figureId={id} />
           ))}
         />
       ) : (

@@ -1,6 +1,7 @@
-import { memo, useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Markdown, {
+  AstRenderer,
   MarkdownIt,
   type ASTNode,
   type RenderRules,
@@ -17,7 +18,7 @@ import { NoteBlock } from './NoteBlock';
 // Only block syntax is on: RichText handles inline markup, and links and images cannot be parsed.
 const PARSER = MarkdownIt('zero', { typographer: false }).enable(['heading', 'list', 'fence']);
 
-const FIRST_FRAME_BLOCK_COUNT = 3;
+const MAX_FIRST_FRAME_BLOCK_COUNT = 3;
 
 type FenceNode = ASTNode & { sourceInfo?: string };
 
@@ -28,6 +29,14 @@ function getNodeText(node: ASTNode): string {
   return node.type === 'text' ? node.content : node.children.map(getNodeText).join('');
 }
 
+/** The first frame ends before a figure, which is the slowest block to lay out. */
+function countFirstFrameBlocks(blocks: FenceNode[]): number {
+  const endIndex = blocks.findIndex(
+    (block, index) => index === MAX_FIRST_FRAME_BLOCK_COUNT || block.sourceInfo === 'figure',
+  );
+  return endIndex === -1 ? blocks.length : endIndex;
+}
+
 function createRules(onTermPress: (termId: string) => void): RenderRules {
   const renderList: RenderRules['body'] = (node, children) => (
     <Stack key={node.key} gap="sm">
@@ -35,13 +44,19 @@ function createRules(onTermPress: (termId: string) => void): RenderRules {
     </Stack>
   );
   return {
-    body: (node, children) => (
-      <Stack key={node.key} gap="lg">
-        {children.slice(0, FIRST_FRAME_BLOCK_COUNT)}
-        <BelowFold>{children.slice(FIRST_FRAME_BLOCK_COUNT)}</BelowFold>
-      </Stack>
-    ),
-    paragraph: (node, children) => <View key={node.key}>{children}</View>,
+    body: (node, children) => {
+      const count = countFirstFrameBlocks(node.children);
+      return (
+        <Stack key={node.key} gap="lg">
+          {children.slice(0, count)}
+          <BelowFold>{children.slice(count)}</BelowFold>
+        </Stack>
+      );
+    },
+    paragraph: (node, children) => <Fragment key={node.key}>{children}</Fragment>,
+    // A text group or a heading reads the text of its descendants.
+    text: () => null,
+    softbreak: () => null,
     textgroup: node => (
       <RichText key={node.key} preset="note" onTermPress={onTermPress}>
         {getNodeText(node)}
@@ -83,9 +98,10 @@ type Props = {
 };
 
 export const NoteMarkdown = memo(function NoteMarkdown({ body, onTermPress }: Props): ReactElement {
-  const rules = useMemo(() => createRules(onTermPress), [onTermPress]);
+  // The library's own renderer compiles a style sheet for every body, which these rules do not use.
+  const renderer = useMemo(() => new AstRenderer(createRules(onTermPress), {}), [onTermPress]);
   return (
-    <Markdown markdownit={PARSER} rules={rules}>
+    <Markdown markdownit={PARSER} renderer={renderer}>
       {body}
     </Markdown>
   );

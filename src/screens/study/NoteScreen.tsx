@@ -21,11 +21,14 @@ import type { ScreenProps } from '../../types/routes';
 import { BookmarkButton } from './BookmarkButton';
 import { CoachLink } from './CoachLink';
 import { NoteBody } from './NoteBody';
+import { useSideFigureIds } from './useSideFigureIds';
 
 export function NoteScreen({ navigation, route }: ScreenProps<'Note'>): ReactElement {
   const { getNote, getTopic, listNotes } = useContent();
   const level = useAppSelector(selectCourseLevel);
   const note = getNote(route.params.noteId);
+  const body = note ? filterBodyForCourse(note.body, level) : '';
+  const sideFigureIds = useSideFigureIds(body);
   if (!note) {
     return (
       <Screen header={<Header onBack={navigation.goBack} />}>
@@ -54,7 +57,7 @@ export function NoteScreen({ navigation, route }: ScreenProps<'Note'>): ReactEle
 
   return (
     <Screen
-      hasTwoPanes={note.body.includes('```figure')}
+      hasTwoPanes={sideFigureIds.length > 0}
       scrollKey={note.id}
       header={
         <Header
@@ -94,7 +97,7 @@ export function NoteScreen({ navigation, route }: ScreenProps<'Note'>): ReactEle
           {note.title}
         </Text>
       </Stack>
-      <NoteBody key={note.id} body={filterBodyForCourse(note.body, level)} />
+      <NoteBody key={note.id} body={body} />
       {note.coachId && <CoachLink coach={note.coachId} />}
     </Screen>
   );

@@ -5,6 +5,7 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TopicHeading } from '../../components/TopicHeading';
+import { useLayout } from '../../components/useLayout';
 import { useContent } from '../../providers/ContentProvider';
 import { useAppSelector } from '../../providers/StoreProvider';
 import type { ScreenProps } from '../../types/routes';
@@ -34,6 +35,7 @@ export function TopicScreen({ navigation, route }: ScreenProps<'Topic'>): ReactE
   const { topicId } = route.params;
   const topic = useContent().getTopic(topicId);
   const mastery = useAppSelector(state => state.mastery.topics[topicId]);
+  const { isNarrow } = useLayout();
   const [sectionName, setSectionName] = useState<SectionName>('Notes');
   const SectionContent = SECTIONS[sectionName];
   return (
@@ -47,7 +49,7 @@ export function TopicScreen({ navigation, route }: ScreenProps<'Topic'>): ReactE
       }
     >
       <TopicHeading topic={topic} mastery={mastery} />
-      <Text colour="textMuted">{topic.summary}</Text>
+      {!isNarrow && <Text colour="textMuted">{topic.summary}</Text>}
       <ChecklistLink topic={topic} />
       <ChoiceChips
         label="Section"

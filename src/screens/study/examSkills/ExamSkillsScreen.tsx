@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { BelowFold } from '../../../components/BelowFold';
 import { Header } from '../../../components/Header';
 import { IconTile } from '../../../components/IconTile';
 import { ListCard } from '../../../components/ListCard';
@@ -47,10 +48,10 @@ export function ExamSkillsScreen({ navigation }: ScreenProps<'ExamSkills'>): Rea
           </>
         }
         second={
-          <>
+          <BelowFold>
             {renderSection('sixMark')}
             {renderSection('tips')}
-          </>
+          </BelowFold>
         }
       />
     </Screen>

@@ -6,7 +6,7 @@ import { useCourseNotes } from '../../../providers/useCourseNotes';
 import type { Topic } from '../../../types/course';
 import { NoteRow } from '../NoteRow';
 
-const VISIBLE_ROW_COUNT = 5;
+const VISIBLE_ROW_COUNT = 4;
 
 export function NotesSection({ topic }: { topic: Topic }): ReactElement[] {
   const notes = useFirstScreenful(
