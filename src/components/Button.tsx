@@ -44,7 +44,7 @@ export function Button({
   fills,
   onPress,
 }: Props): ReactElement {
-  const { colours } = useTheme();
+  const { colours, textScale } = useTheme();
   const { face, border, edge, text } = isDisabled ? DISABLED_COLOURS : VARIANTS[variant];
   return (
     <TactilePressable
@@ -59,6 +59,7 @@ export function Button({
       faceStyle={[
         styles.face,
         (fills || isIconOnly) && styles.fullHeight,
+        fills && styles.tightFace,
         isIconOnly && styles.iconFace,
       ]}
     >
@@ -67,7 +68,7 @@ export function Button({
           {label}
         </Text>
       )}
-      {icon && <Icon name={icon} colour={text} size={isIconOnly ? 26 : 20} />}
+      {icon && <Icon name={icon} colour={text} size={isIconOnly ? 26 : 20 * textScale} />}
     </TactilePressable>
   );
 }
@@ -84,6 +85,7 @@ const styles = StyleSheet.create({
   // growing child and takes its width from its content.
   fullHeight: { flexGrow: 1 },
   square: { width: CONTROL_HEIGHT },
+  tightFace: { paddingHorizontal: SPACING.sm },
   iconFace: { paddingHorizontal: 0 },
   label: { flexShrink: 1 },
 });

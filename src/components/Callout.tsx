@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { ColourName } from '../theme/colours';
+import { useTheme } from '../theme/theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { RichText } from './RichText';
@@ -26,11 +27,12 @@ type Props = {
 };
 
 export function Callout({ tone, title, icon, message, children }: Props): ReactElement {
+  const { textScale } = useTheme();
   const { surface, colour, icon: toneIcon } = TONES[tone];
   return (
     <Card colour={surface}>
       <Row>
-        <Icon name={icon ?? toneIcon} colour={colour} size={20} />
+        <Icon name={icon ?? toneIcon} colour={colour} size={20 * textScale} />
         <Stack fills>
           <Text preset="label" colour={colour}>
             {title}

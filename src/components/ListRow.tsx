@@ -23,7 +23,7 @@ export function ListRow({
   onPress,
 }: Props): ReactElement {
   const { colours } = useTheme();
-  const { isTextOversized } = useLayout();
+  const { isNarrow } = useLayout();
   const mainTarget = (
     <Pressable
       role="button"
@@ -37,9 +37,7 @@ export function ListRow({
       <RowLabel title={title} subtitle={subtitle} leading={leading}>
         {detail}
       </RowLabel>
-      {trailing === undefined && !isTextOversized && (
-        <Icon name="chevron-right" colour="textMuted" />
-      )}
+      {trailing === undefined && !isNarrow && <Icon name="chevron-right" colour="textMuted" />}
     </Pressable>
   );
   return trailing === undefined ? (

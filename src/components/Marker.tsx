@@ -14,11 +14,17 @@ export const Marker = memo(function Marker({
   colour = 'textMuted',
   surface = 'surfaceMuted',
 }: Props): ReactElement {
-  const { colours } = useTheme();
+  const { colours, textScale } = useTheme();
+  const size = 26 * textScale;
   return (
-    <View style={[styles.marker, { backgroundColor: colours[surface] }]}>
+    <View
+      style={[
+        styles.marker,
+        { minWidth: size, minHeight: size, backgroundColor: colours[surface] },
+      ]}
+    >
       {icon ? (
-        <Icon name={icon} colour={colour} size={18} />
+        <Icon name={icon} colour={colour} size={18 * textScale} />
       ) : (
         <Text preset="captionLabel" colour={colour}>
           {text}
@@ -30,8 +36,6 @@ export const Marker = memo(function Marker({
 
 const styles = StyleSheet.create({
   marker: {
-    minWidth: 26,
-    minHeight: 26,
     paddingHorizontal: 4,
     borderRadius: 8,
     alignItems: 'center',
