@@ -21,7 +21,11 @@ export async function runWithPreview(
     preview: { port: 0 },
   };
   await build(config);
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    // Chromium would otherwise stall some launches to serialise a code cache.
+    args: ['--v8-cache-options=none'],
+  });
   const server = await preview(config);
   try {
     await runTask({ browser, baseURL: server.resolvedUrls?.local[0] ?? '' });

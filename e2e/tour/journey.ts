@@ -12,7 +12,7 @@ export type Journey = {
   scenes: Record<string, Step[]>;
 };
 
-const IDLE_DURATION_MS = 80;
+const IDLE_DURATION_MS = 150;
 const IDLE_TIMEOUT_MS = 1500;
 
 /** Resolves once the document has not changed for `IDLE_DURATION_MS` and has been painted. */
