@@ -44,10 +44,9 @@ async function captureFigures(): Promise<void> {
   if (positionals.length === 0) {
     throw new Error(USAGE);
   }
-  await runWithPreview(
-    preview => captureGallery(preview, positionals, values.width),
-    'dev/gallery.html',
-  );
+  await runWithPreview(preview => captureGallery(preview, positionals, values.width), {
+    page: 'dev/gallery.html',
+  });
 }
 
 captureFigures().catch((error: unknown) => {

@@ -9,7 +9,7 @@ export type Preview = { browser: Browser; baseURL: string };
 /** Serves a production build of `page` on the loopback address for as long as `runTask` runs. */
 export async function runWithPreview(
   runTask: (preview: Preview) => Promise<void>,
-  page = 'dev/index.html',
+  { page = 'dev/index.html', isJitless = false } = {},
 ): Promise<void> {
   mkdirSync('build', { recursive: true });
   // A directory and a port of its own let several scripts run at once.
@@ -24,7 +24,7 @@ export async function runWithPreview(
   const browser = await chromium.launch({
     executablePath: findChromium(),
     // Chromium would otherwise stall some launches to serialise a code cache.
-    args: ['--v8-cache-options=none'],
+    args: ['--v8-cache-options=none', ...(isJitless ? ['--js-flags=--jitless'] : [])],
   });
   const server = await preview(config);
   try {

@@ -38,6 +38,8 @@ export function buildBundle(platform: Platform, outputDirectory: string): Bundle
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    // Metro's cache outlives a change to babel.config.js.
+    '--reset-cache',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${path.join(outputDirectory, `${platform}-assets`)}`,
