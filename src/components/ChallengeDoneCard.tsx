@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { getDetailSeparator } from '../helpers/text/joinDetails';
 import { useTheme } from '../theme/theme';
 import { Bubbles } from './Bubbles';
 import { Card } from './Card';
@@ -23,7 +24,7 @@ function CountedXp({ xp }: { xp: number }): string {
 
 export function ChallengeDoneCard({ streak, result, isCelebrating }: Props): ReactElement {
   const { isPresenting } = useTheme();
-  const separator = useLayout().isTextOversized ? '\n' : ' · ';
+  const separator = getDetailSeparator(useLayout().isTextOversized);
   return (
     <Card colour="hero" style={styles.card}>
       {!isPresenting && <Bubbles isRising={isCelebrating} />}
