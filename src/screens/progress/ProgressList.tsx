@@ -56,11 +56,12 @@ export function ProgressList(): ReactElement {
   const { isNarrow, isWide } = useLayout();
   const { topics } = useContent();
   const [shownCount, setShownCount] = useState(COLLAPSED_ROW_COUNT);
-  const { attempts: history, hasOlder, faultMessage } = useHistory(shownCount);
   const workings = useAppSelector(state => state.coachSessions.items);
   const [chosenListName, setChosenListName] = useState<ListName>('topics');
   const choices = LIST_CHOICES.filter(({ value }) => !isWide || value !== 'topics');
   const listName = isWide && chosenListName === 'topics' ? 'history' : chosenListName;
+  const historyCount = listName === 'history' ? shownCount : COLLAPSED_ROW_COUNT;
+  const { attempts: history, hasOlder, faultMessage } = useHistory(historyCount);
   const entries: Entry[] = { history, workings, topics }[listName];
   const hasMore = entries.length > shownCount || (listName === 'history' && hasOlder);
   const shownEntries = useFirstScreenful(
